@@ -1,0 +1,89 @@
+export type Kind = 'income' | 'expense';
+export const KINDS: readonly Kind[] = ['income', 'expense'];
+
+/** How often an item is paid, and also the span that a total is shown for. */
+export type Period = 'weekly' | 'biweekly' | 'monthly' | 'yearly';
+
+export type Item = Readonly<{
+  id: string;
+  name: string;
+  /** Whole minor units. With `paymentsPerYear` it is the year's amount, not one payment. */
+  amountMinor: number;
+  currency: string;
+  frequency: Period;
+  paymentsPerYear: number | null;
+  note: string | null;
+  sortOrder: number;
+  updatedAt: string;
+}>;
+
+export type Category = Readonly<{
+  id: string;
+  name: string;
+  kind: Kind;
+  color: string;
+  /** The preset that it was made from, so that a new name keeps its icon and suggestions. */
+  preset: string | null;
+  sortOrder: number;
+  items: readonly Item[];
+}>;
+
+export type BudgetHead = Readonly<{
+  id: string;
+  name: string;
+  primaryCurrency: string;
+  showWeekly: boolean;
+  showBiweekly: boolean;
+  showYearly: boolean;
+  isSample: boolean;
+  createdAt: string;
+  updatedAt: string;
+}>;
+
+/** Never mutated: an edit shares all that it did not touch, which storage, totals and undo rely on. */
+export type Budget = BudgetHead & Readonly<{ categories: readonly Category[] }>;
+
+/** The two things that an edit needs from outside. */
+export type Stamp = Readonly<{ newId: () => string; now: string }>;
+
+export const PERIOD_SWITCHES = {
+  weekly: 'showWeekly',
+  biweekly: 'showBiweekly',
+  yearly: 'showYearly',
+} as const;
+export type OptionalPeriod = keyof typeof PERIOD_SWITCHES;
+export const OPTIONAL_PERIODS: readonly OptionalPeriod[] = ['weekly', 'biweekly', 'yearly'];
+
+export function periodsSwitchedOn(budget: BudgetHead): OptionalPeriod[] {
+  return OPTIONAL_PERIODS.filter((period) => budget[PERIOD_SWITCHES[period]]);
+}
+
+export function categoriesOfKind(budget: Budget, kind: Kind): Category[] {
+  return budget.categories.filter((category) => category.kind === kind);
+}
+
+/** Income first, then expenses, as every screen lists them. */
+export function categoriesInViewOrder(budget: Budget): Category[] {
+  return KINDS.flatMap((kind) => categoriesOfKind(budget, kind));
+}
+
+export function findCategory(budget: Budget, id: string | undefined): Category | undefined {
+  return budget.categories.find((category) => category.id === id);
+}
+
+export type PlacedItem = { item: Item; category: Category };
+
+export function findItem(budget: Budget, id: string | undefined): PlacedItem | undefined {
+  for (const category of budget.categories) {
+    const item = category.items.find((candidate) => candidate.id === id);
+    if (item) return { item, category };
+  }
+  return undefined;
+}
+
+export function countItems(budget: Budget): number {
+  return budget.categories.reduce((count, category) => count + category.items.length, 0);
+}
+
+/** A refusal whose message is written for the user. */
+export class Refusal extends Error {}

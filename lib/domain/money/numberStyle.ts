@@ -1,0 +1,31 @@
+/** How a locale writes numbers. `outerGroup` is 2 where lakhs and crores are used. */
+export type NumberStyle = Readonly<{ decimal: string; group: string; outerGroup: number }>;
+
+// The zero of each script whose keypad types its own digits: Arabic, Persian, Devanagari,
+// Bengali, Thai, Burmese and full-width.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
+
+export function withLatinDigits(text: string): string {
+  return text.replace(/[\u0660-\uff19]/g, (character) => {
+    if (character === '\u066b') return '.';
+    if (character === '\u066c') return ' ';
+    const code = character.charCodeAt(0);
+    const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+    return zero === undefined ? character : String(code - zero);
+  });
+}
+
+/** Reads the style off a formatted sample, since Hermes on iOS cannot list a number's parts. */
+export function numberStyleOf(locale?: string): NumberStyle {
+  const sample = withLatinDigits(new Intl.NumberFormat(locale).format(1234567890.5));
+  const marks = sample.match(/\D+(?=\d)/g) ?? [];
+  const groups = sample.match(/\d+/g) ?? [];
+  return {
+    decimal: marks[marks.length - 1] ?? '.',
+    // An ordinary space would let a figure break across lines.
+    group: (marks[marks.length - 2] ?? '').replace(' ', '\u00a0'),
+    outerGroup: groups[groups.length - 3]?.length === 2 ? 2 : 3,
+  };
+}
+
+export const DEVICE_STYLE: NumberStyle = numberStyleOf();
