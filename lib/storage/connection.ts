@@ -1,0 +1,44 @@
+/** The part of expo-sqlite's database that the app uses. Tests put real SQLite for Node behind it. */
+export interface SqlDatabase {
+  execAsync(sql: string): Promise<void>;
+  prepareAsync(sql: string): Promise<{
+    executeAsync<Row>(params: string[]): Promise<{ getFirstAsync(): Promise<Row | null> }>;
+    finalizeAsync(): Promise<void>;
+  }>;
+}
+
+const ignore = (): void => undefined;
+
+/**
+ * Runs one statement and returns its `json` column, parsed. Rows travel as one JSON text in both
+ * directions, which is some thirty times faster than one call for each row.
+ */
+export async function runJson<Result>(
+  db: SqlDatabase,
+  sql: string,
+  ...params: string[]
+): Promise<Result | undefined> {
+  const statement = await db.prepareAsync(sql);
+  try {
+    const result = await statement.executeAsync<{ json: string }>(params);
+    if (!sql.startsWith('SELECT')) return undefined;
+    const row = await result.getFirstAsync();
+    return row ? (JSON.parse(row.json) as Result) : undefined;
+  } finally {
+    // Finalizing a failed statement fails too, with a message that would hide the cause.
+    await statement.finalizeAsync().catch(ignore);
+  }
+}
+
+/** The library's own transaction helpers lose the first error, and one of them drops foreign keys. */
+export async function inTransaction(db: SqlDatabase, work: () => Promise<unknown>): Promise<void> {
+  try {
+    await db.execAsync('BEGIN IMMEDIATE');
+    await work();
+    await db.execAsync('COMMIT');
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and refuses to do it again.
+    await db.execAsync('ROLLBACK').catch(ignore);
+    throw error;
+  }
+}

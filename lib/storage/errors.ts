@@ -1,0 +1,25 @@
+import { Refusal } from '@/lib/domain/budget';
+
+export const STORAGE_FULL = 'Could not save — device storage is full';
+
+export class NewerDatabaseError extends Error {}
+
+// Matched by wording: Android garbles SQLite's error code, and a browser or file system has none.
+const FULL = /database or disk is full|QuotaExceeded|ENOSPC|no space left|enough space/i;
+
+export function isStorageFull(error: unknown): boolean {
+  return FULL.test(String(error));
+}
+
+export function isOpenInAnotherTab(error: unknown): boolean {
+  return /NoModificationAllowedError/.test(String(error));
+}
+
+/** What to tell the user about an action that failed. */
+export function describeFailure(
+  error: unknown,
+  otherwise = 'Could not save. Nothing was changed; please try again.',
+): string {
+  if (error instanceof Refusal) return error.message;
+  return isStorageFull(error) ? STORAGE_FULL : otherwise;
+}

@@ -1,0 +1,25 @@
+import type { ViewStyle } from 'react-native';
+import { RADIUS, SPACE } from './metrics';
+import type { Palette } from './palettes';
+
+export const ROW = { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap } as const;
+
+export const WRAP = { ...ROW, flexWrap: 'wrap', gap: SPACE.snug } as const;
+
+/** A name on the left and a figure on the right, which drops to its own line rather than be cut. */
+export const SPREAD = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  columnGap: SPACE.gap,
+} as const;
+
+export function cardShape(palette: Palette): ViewStyle {
+  return {
+    backgroundColor: palette.surface,
+    borderColor: palette.outline,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  };
+}
