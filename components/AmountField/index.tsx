@@ -1,0 +1,118 @@
+import { useRef, type ReactElement, type RefObject } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
+import { currencyOf } from '@/lib/domain/money/currencies';
+import { formatNumber } from '@/lib/domain/money/format';
+import type { Payment } from '@/lib/domain/payment';
+import { onePayment } from '@/lib/domain/schedule';
+import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
+import { Input, type InputProps } from '../Field';
+import { Figure } from '../Figure';
+import { Problem } from '../Problem';
+import { Room } from '../Room';
+import { Tap } from '../Tap';
+import { Label, Text } from '../Text';
+import { useStyles } from './styles';
+
+const OPERATORS = [
+  { sign: '+', name: 'Plus' },
+  { sign: '−', name: 'Minus' },
+  { sign: '×', name: 'Times' },
+  { sign: '÷', name: 'Divided by' },
+];
+
+/** In a browser, pressing a button takes the focus, and the keyboard with it, from the field. */
+export const KEEP_FOCUS =
+  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
+
+/** Continues a sum. A second operator in a row replaces the first. */
+export const withOperator = (text: string, sign: string): string => text.replace(/[-+−×÷*/]\s*$/, '') + sign;
+
+/** The keys that a number pad lacks. */
+export function OperatorKeys({
+  onKey,
+  disabled,
+}: {
+  onKey: (sign: string) => void;
+  disabled?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Room maxFontScale={BAR_FONT_SCALE}>
+      <View style={styles.keys} {...KEEP_FOCUS}>
+        {OPERATORS.map(({ sign, name }) => (
+          <Tap
+            key={sign}
+            label={name}
+            repeatable
+            disabled={disabled}
+            tabIndex={-1}
+            onPress={() => onKey(sign)}
+            style={styles.key}
+          >
+            <Text size="title" tone="brand">
+              {sign}
+            </Text>
+          </Tap>
+        ))}
+      </View>
+    </Room>
+  );
+}
+
+export function AmountInput({ style, ...rest }: InputProps): ReactElement {
+  return <Input inputMode="decimal" autoCorrect={false} {...rest} style={[useStyles().input, style]} />;
+}
+
+type ReadingProps = { error?: string; payment?: Payment; testID?: string };
+
+/** The amount as it was understood, or why it was not. */
+export function AmountReading({ error, payment, testID }: ReadingProps): ReactElement | null {
+  if (error) return <Problem message={error} />;
+  return payment ? (
+    <Figure
+      testID={testID}
+      tone="soft"
+      size="small"
+      minor={onePayment(payment)}
+      currency={payment.currency}
+    />
+  ) : null;
+}
+
+type Props = Omit<InputProps, 'ref'> &
+  ReadingProps & { currency: string; echoID?: string; ref?: RefObject<TextInput | null> };
+
+export function AmountField({ error, payment, currency, echoID, ref, ...input }: Props): ReactElement {
+  const styles = useStyles();
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+
+  function addOperator(sign: string): void {
+    input.onChangeText(withOperator(input.value, sign));
+    inputRef.current?.focus();
+  }
+
+  const prefix = (
+    <Text size="lead" tone="soft" medium aria-hidden style={styles.sign}>
+      {currencyOf(currency).symbol}
+    </Text>
+  );
+  return (
+    <View>
+      <Label aria-hidden>{input.label}</Label>
+      <AmountInput
+        ref={inputRef}
+        prefix={prefix}
+        placeholder={formatNumber(0, currency)}
+        invalid={Boolean(error)}
+        {...input}
+      />
+      <View style={styles.below}>
+        <OperatorKeys onKey={addOperator} />
+        <View style={styles.reading}>
+          <AmountReading error={error} payment={payment} testID={echoID} />
+        </View>
+      </View>
+    </View>
+  );
+}

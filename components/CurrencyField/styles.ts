@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/lib/theme/metrics';
+
+export const styles = StyleSheet.create({
+  field: { gap: SPACE.snug },
+  chips: { paddingTop: SPACE.snug },
+});

@@ -1,0 +1,95 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TYPE_SIZES } from '@/lib/theme/metrics';
+import { useRoom } from '@/lib/theme/room';
+import { usePalette } from '@/lib/theme/useTheme';
+import { IconButton } from '../Button';
+import { Problem } from '../Problem';
+import { Caption, Label } from '../Text';
+import { useStyles } from './styles';
+
+export type InputProps = TextInputProps & {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  invalid?: boolean;
+  prefix?: ReactNode;
+  clearable?: boolean;
+  lineStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+};
+
+// Next moves the focus itself, so the keyboard must not close in between. Browsers know only the older name.
+const KEEP_KEYBOARD_ON_SUBMIT = { submitBehavior: 'submit', blurOnSubmit: false } as const;
+
+/** A text input on an underline. */
+export function Input({
+  label,
+  invalid,
+  prefix,
+  clearable = true,
+  lineStyle,
+  ref,
+  style,
+  onFocus,
+  ...rest
+}: InputProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { fontScale } = useRoom();
+  const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  function clear(): void {
+    rest.onChangeText('');
+    input.current?.focus();
+  }
+
+  return (
+    <View style={[styles.line, focused && styles.focused, invalid && styles.invalid, lineStyle]}>
+      {prefix}
+      <TextInput
+        ref={input}
+        aria-label={label}
+        aria-invalid={invalid}
+        allowFontScaling={false}
+        autoComplete="off"
+        keyboardAppearance={palette.scheme}
+        placeholderTextColor={palette.inkFaint}
+        {...(!rest.multiline && rest.onSubmitEditing && KEEP_KEYBOARD_ON_SUBMIT)}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, { fontSize: TYPE_SIZES.lead * fontScale }, style]}
+      />
+      {clearable && rest.value ? (
+        <IconButton look="bare" icon="close-circle" label="Clear" tabIndex={-1} onPress={clear} />
+      ) : null}
+    </View>
+  );
+}
+
+export type FieldProps = InputProps & { error?: string; hint?: ReactNode };
+
+/** An input with its label above, and its error or hint below. */
+export function Field({ error, hint, ...input }: FieldProps): ReactElement {
+  return (
+    <View>
+      <Label aria-hidden>{input.label}</Label>
+      <Input invalid={Boolean(error)} {...input} />
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+export function FieldMessage({ error, hint }: Pick<FieldProps, 'error' | 'hint'>): ReactElement {
+  return (
+    <View style={useStyles().message}>
+      {error ? <Problem message={error} /> : typeof hint === 'string' ? <Caption>{hint}</Caption> : hint}
+    </View>
+  );
+}

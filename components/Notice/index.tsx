@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
+import { Button } from '../Button';
+import { Room } from '../Room';
+import { Text } from '../Text';
+import type { Notice } from './notices';
+import { useStyles } from './styles';
+
+const ABOVE_BOTTOM_BAR = 80;
+
+function NoticeBar({ message, failed, undo }: Notice): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="notice" style={[styles.notice, failed && styles.failed]}>
+      <View style={styles.words}>
+        <Text size="small" tone={failed ? 'bad' : 'ink'}>
+          {message}
+        </Text>
+      </View>
+      {undo && <Button title="Undo" look="link" onPress={undo} />}
+    </View>
+  );
+}
+
+// A hidden toast stays mounted, so it is emptied: nothing in it may keep the focus or be read out.
+const CONFIG: ToastConfig = {
+  notice: ({ props, isVisible }) => (isVisible ? <NoticeBar {...(props as Notice)} /> : null),
+};
+
+export function NoticeHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Room maxFontScale={BAR_FONT_SCALE}>
+      <Toast
+        config={CONFIG}
+        type="notice"
+        position="bottom"
+        bottomOffset={bottom + ABOVE_BOTTOM_BAR}
+        swipeable={false}
+      />
+    </Room>
+  );
+}

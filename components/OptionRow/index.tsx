@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '@/lib/theme/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Tap, type Props as TapProps } from '../Tap';
+import { Caption, Text } from '../Text';
+import { styles } from './styles';
+
+type Props = Omit<TapProps, 'label'> & {
+  title: string;
+  detail?: string;
+  label?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  danger?: boolean;
+};
+
+/** A line of a menu, a list of suggestions or a settings group. */
+export function OptionRow({ title, detail, label, icon, leading, danger, ...rest }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tap label={label ?? (detail ? `${title}, ${detail}` : title)} {...rest} style={styles.row}>
+      {icon ? <Icon name={icon} color={danger ? palette.bad : palette.brandInk} /> : leading}
+      <View style={styles.words}>
+        <Text tone={danger ? 'bad' : 'ink'}>{title}</Text>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </View>
+      {rest.checked && rest.role === 'radio' && <Icon name="checkmark" color={palette.brandInk} />}
+    </Tap>
+  );
+}

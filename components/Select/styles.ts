@@ -1,0 +1,18 @@
+import { FONTS } from '@/lib/theme/metrics';
+import { ROW } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/useTheme';
+
+export const useStyles = themedStyles((palette) => ({
+  line: { ...ROW, gap: 0, borderBottomWidth: 1, borderBottomColor: palette.underline },
+  picker: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+    color: palette.ink,
+    fontFamily: FONTS.medium,
+  },
+  row: { ...ROW, flex: 1, minHeight: 52, justifyContent: 'space-between' },
+  wheel: { color: palette.ink, fontFamily: FONTS.regular },
+}));

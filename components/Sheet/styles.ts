@@ -1,0 +1,27 @@
+import { RADIUS, READABLE_WIDTH, SPACE } from '@/lib/theme/metrics';
+import { ROW } from '@/lib/theme/shapes';
+import { themedStyles } from '@/lib/theme/useTheme';
+
+export const useStyles = themedStyles((palette) => ({
+  layer: { position: 'absolute', inset: 0 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    backgroundColor: palette.surface,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  header: {
+    ...ROW,
+    justifyContent: 'space-between',
+    paddingLeft: SPACE.form,
+    paddingRight: SPACE.gap,
+    paddingTop: SPACE.gap,
+  },
+  content: { paddingHorizontal: SPACE.form, paddingBottom: SPACE.inset, gap: SPACE.gap },
+  buttons: { gap: SPACE.gap, marginTop: SPACE.tight },
+}));

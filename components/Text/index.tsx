@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { TypeSize } from '@/lib/theme/metrics';
+import { useRoom } from '@/lib/theme/room';
+import { sizeStyle, styles, useToneStyles } from './styles';
+
+export type Tone = keyof ReturnType<typeof useToneStyles>;
+
+export type Props = TextProps & {
+  size?: TypeSize;
+  tone?: Tone;
+  medium?: boolean;
+  centered?: boolean;
+  capitals?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2;
+};
+
+/** The user's text size is applied here, not by the system, so that layout code knows the true sizes. */
+export function Text({
+  size = 'body',
+  tone = 'ink',
+  medium,
+  centered,
+  capitals,
+  heading,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const tones = useToneStyles();
+  const { fontScale } = useRoom();
+  return (
+    <NativeText
+      allowFontScaling={false}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        medium ? styles.medium : styles.regular,
+        sizeStyle(size, fontScale),
+        tones[tone],
+        centered && styles.centered,
+        capitals && styles.capitals,
+        style,
+      ]}
+    />
+  );
+}
+
+/** Small tracked capitals, above a field or a group. */
+export function Label(props: Props): ReactElement {
+  return <Text size="tiny" tone="soft" medium capitals {...props} />;
+}
+
+export function Caption(props: Props): ReactElement {
+  return <Text size="small" tone="soft" {...props} />;
+}

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Figure } from '@/components/Figure';
+import { Tap } from '@/components/Tap';
+import { Caption, Text } from '@/components/Text';
+import type { Item } from '@/lib/domain/budget';
+import { formatMoney, speakMoney } from '@/lib/domain/money/format';
+import { inPeriod, onePayment, schedulePhrase, timesAYear, yearlyAmount } from '@/lib/domain/schedule';
+import type { Commands } from '../useCommands';
+import { ROW_INSET, RowControl } from './RowControl';
+import { useStyles } from './styles';
+
+type Props = { item: Item; on: boolean | undefined; commands: Commands };
+
+export const ItemRow = memo(function ItemRow({ item, on, commands }: Props) {
+  const styles = useStyles();
+  const { name, currency, note } = item;
+  const payment = onePayment(item);
+  const schedule = schedulePhrase(timesAYear(item));
+  const monthly = inPeriod(yearlyAmount(item), 'monthly');
+  const spoken = [
+    name,
+    `${speakMoney(payment, currency)} ${schedule}`,
+    `${speakMoney(monthly, currency)} a month`,
+    note,
+  ];
+  const look = on === false ? ({ tone: 'soft', style: styles.off } as const) : undefined;
+  const showMenu = (): void => commands.showItemMenu(item);
+
+  return (
+    <View style={styles.middle}>
+      <View style={[styles.parts, styles.ruled]}>
+        <Tap
+          label={spoken.filter(Boolean).join(', ')}
+          onPress={() => commands.editItem(item)}
+          onLongPress={showMenu}
+          style={[styles.main, styles.item]}
+        >
+          <View style={styles.spread}>
+            <View style={styles.words}>
+              <Text {...look}>{name}</Text>
+              <Caption>{`${formatMoney(payment, currency)} ${schedule}`}</Caption>
+            </View>
+            <View style={styles.end}>
+              <Figure inset={ROW_INSET} minor={monthly} currency={currency} {...look} />
+              <Caption>a month</Caption>
+            </View>
+          </View>
+          {note ? <Caption numberOfLines={2}>{note}</Caption> : null}
+        </Tap>
+        <RowControl
+          name={name}
+          on={on}
+          onSwitch={(next) => commands.switchItems([item], next)}
+          onMenu={showMenu}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { CurrencyChips } from '@/components/CurrencyField/CurrencyChips';
+import { SearchInput } from '@/components/Field/SearchInput';
+import { Caption, Text } from '@/components/Text';
+import { countItems, type Budget } from '@/lib/domain/budget';
+import { currenciesOf } from '@/lib/domain/totals';
+import { styles } from './styles';
+import type { BudgetDetail } from './useBudgetDetail';
+import type { Commands } from './useCommands';
+
+type Props = { budget: Budget; detail: BudgetDetail; commands: Commands };
+
+/** What stands right above the categories: their filters, or the invitation to fill them in. */
+export function ListHead({ budget, detail: { query, currency, view }, commands }: Props): ReactElement {
+  const currencies = currenciesOf(budget);
+  return (
+    <View style={styles.filters}>
+      {query !== null && (
+        <SearchInput
+          autoFocus
+          label="Search by name or note"
+          placeholder="Name or note"
+          value={query}
+          onChangeText={view.search}
+        />
+      )}
+      {currencies.length > 1 && (
+        <ChipGroup role="radiogroup" aria-label="Show items in">
+          <Chip
+            role="radio"
+            title="All"
+            label="All currencies"
+            checked={currency === null}
+            onPress={() => view.narrowTo(null)}
+          />
+          <CurrencyChips codes={currencies} value={currency} onChange={view.narrowTo} />
+        </ChipGroup>
+      )}
+      {countItems(budget) === 0 && (
+        <Card>
+          <Text size="lead" medium>
+            Now for the amounts
+          </Text>
+          <Caption>
+            The worksheet lists the usual income and bills on one page. Type the ones that you have.
+          </Caption>
+          <Button look="brand" title="Fill in amounts" onPress={() => commands.openWorksheet()} />
+        </Card>
+      )}
+    </View>
+  );
+}

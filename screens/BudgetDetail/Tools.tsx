@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconTile, type IconName } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { usePalette } from '@/lib/theme/useTheme';
+import { useStore } from '@/store/hooks';
+import { styles } from './styles';
+import type { ViewActions } from './useBudgetDetail';
+import type { Commands } from './useCommands';
+
+type ToolProps = { title: string; icon: IconName; on?: boolean; onPress: () => void };
+
+function Tool({ title, icon, on, onPress }: ToolProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tap label={title} aria-expanded={on} onPress={onPress} style={styles.tool}>
+      <IconTile name={on ? 'close' : icon} color={palette.brandInk} />
+      <Text size="tiny" tone="soft" centered>
+        {title}
+      </Text>
+    </Tap>
+  );
+}
+
+type Props = {
+  budgetId: string;
+  whatIf: boolean;
+  searching: boolean;
+  search: ViewActions['search'];
+  commands: Commands;
+};
+
+export const Tools = memo(function Tools({ budgetId, whatIf, searching, search, commands }: Props) {
+  const store = useStore();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.tools}>
+      <Tool title="Worksheet" icon="list-outline" onPress={() => commands.openWorksheet()} />
+      <Tool
+        title="What if"
+        icon="flask-outline"
+        on={whatIf}
+        onPress={() => store.setSwitchedOff(whatIf ? null : new Set())}
+      />
+      <Tool
+        title="Expense mix"
+        icon="pie-chart-outline"
+        onPress={() => navigation.navigate('ExpenseMix', { budgetId })}
+      />
+      <Tool title="Send money" icon="paper-plane-outline" onPress={() => commands.sendMoney()} />
+      <Tool title="Search" icon="search" on={searching} onPress={() => search(searching ? null : '')} />
+    </View>
+  );
+});

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { useBackupCommands } from '@/components/commands/useBackupCommands';
+import { attempt } from '@/components/Notice/notices';
+import { Room } from '@/components/Room';
+import { Screen } from '@/components/Screen';
+import { Caption } from '@/components/Text';
+import { WhatIfBanner } from '@/components/WhatIfBanner';
+import { WithBudget } from '@/components/WithBudget';
+import type { Budget } from '@/lib/domain/budget';
+import { READABLE_WIDTH, TWO_PANE_WIDTH } from '@/lib/theme/metrics';
+import { useRoom } from '@/lib/theme/room';
+import type { ScreenProps } from '@/navigation/routes';
+import { useStore } from '@/store/hooks';
+import { ActionBar } from './ActionBar';
+import { useRowRenderer } from './Categories';
+import { ListHead } from './ListHead';
+import type { Row } from './rows';
+import { SIDE_PANE_WIDTH, styles } from './styles';
+import { Summary } from './Summary';
+import { Tools } from './Tools';
+import { useBudgetDetail } from './useBudgetDetail';
+import { useCommands } from './useCommands';
+
+function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
+  const navigation = useNavigation();
+  const { exportBackup } = useBackupCommands();
+  const detail = useBudgetDetail(budget);
+  const commands = useCommands(budget.id);
+  const renderRow = useRowRenderer(budget, detail, commands);
+  const { shown, switchedOff, rows, query, view } = detail;
+  const { width } = useRoom();
+  const { height } = useWindowDimensions();
+  const twoPanes = width >= TWO_PANE_WIDTH;
+  const searching = query !== null;
+
+  // On a phone, a search moves to the top so that its results are not behind the keyboard.
+  const list = useRef<FlatList<Row>>(null);
+  const summary = useRef<View>(null);
+  useEffect(() => {
+    if (searching)
+      summary.current?.measure((_x, _y, _width, offset) =>
+        list.current?.scrollToOffset({ offset, animated: false }),
+      );
+  }, [searching]);
+
+  const summaryCard = <Summary saved={budget} shown={shown} commands={commands} narrowTo={view.narrowTo} />;
+  const tools = (
+    <Tools
+      budgetId={budget.id}
+      whatIf={switchedOff !== null}
+      searching={searching}
+      search={view.search}
+      commands={commands}
+    />
+  );
+  const head = (
+    <>
+      {!twoPanes && (
+        <>
+          <View ref={summary} collapsable={false}>
+            {summaryCard}
+          </View>
+          {tools}
+        </>
+      )}
+      <ListHead budget={budget} detail={detail} commands={commands} />
+    </>
+  );
+
+  return (
+    <Screen
+      wide={twoPanes}
+      title={budget.name}
+      actions={[
+        <IconButton
+          key="export"
+          icon="share-outline"
+          label="Export"
+          onPress={() => exportBackup(budget.id)}
+        />,
+        <IconButton
+          key="edit"
+          icon="pencil-outline"
+          label="Edit budget"
+          onPress={() => navigation.navigate('BudgetEditor', { budgetId: budget.id })}
+        />,
+      ]}
+    >
+      {switchedOff && <WhatIfBanner saved={budget} tried={shown} />}
+      <View style={[styles.panes, !twoPanes && { maxWidth: READABLE_WIDTH }]}>
+        {twoPanes && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            <Room maxWidth={SIDE_PANE_WIDTH}>
+              {summaryCard}
+              {tools}
+            </Room>
+          </ScrollView>
+        )}
+        <Room maxWidth={twoPanes ? Math.min(READABLE_WIDTH, width - SIDE_PANE_WIDTH) : undefined}>
+          <FlatList
+            ref={list}
+            data={rows}
+            renderItem={renderRow}
+            ListHeaderComponent={head}
+            ListEmptyComponent={
+              query?.trim() || detail.currency ? (
+                <Caption centered style={styles.nothing}>
+                  No items match.
+                </Caption>
+              ) : null
+            }
+            ListFooterComponent={searching && !twoPanes ? <View style={{ height: height * 0.7 }} /> : null}
+            initialNumToRender={twoPanes ? 12 : 6}
+            windowSize={7}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+            contentContainerStyle={styles.listContent}
+          />
+        </Room>
+      </View>
+      <ActionBar commands={commands} />
+    </Screen>
+  );
+}
+
+export function BudgetDetailScreen({ route }: ScreenProps<'BudgetDetail'>): ReactElement {
+  const { budgetId } = route.params;
+  const store = useStore();
+
+  useEffect(() => {
+    const exists = store.state.get().summaries.some(({ id }) => id === budgetId);
+    if (exists)
+      void attempt(() => store.open(budgetId), 'The budget could not be read. Go back and try again.');
+    return () => void store.close(budgetId);
+  }, [store, budgetId]);
+
+  return <WithBudget id={budgetId}>{(budget) => <BudgetDetail key={budgetId} budget={budget} />}</WithBudget>;
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Placeholder } from '@/components/Placeholder';
+import { Room } from '@/components/Room';
+import { Screen } from '@/components/Screen';
+import { usePageStyle } from '@/components/Screen/usePageStyle';
+import { Caption, Text } from '@/components/Text';
+import { WhatIfBanner } from '@/components/WhatIfBanner';
+import { WithBudget } from '@/components/WithBudget';
+import type { Budget } from '@/lib/domain/budget';
+import { expenseMix, type Slice } from '@/lib/domain/mix';
+import { inPeriod } from '@/lib/domain/schedule';
+import { withoutItems } from '@/lib/domain/whatIf';
+import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
+import type { ScreenProps } from '@/navigation/routes';
+import { useStoreState } from '@/store/hooks';
+import { Donut, Swatch } from './Donut';
+import { DONUT, styles } from './styles';
+
+function LegendLine({
+  slice: { category, label, yearly },
+  currency,
+}: {
+  slice: Slice;
+  currency: string;
+}): ReactElement {
+  return (
+    <Card accessible testID="mix-line" style={styles.line}>
+      <View style={styles.name}>
+        <Swatch color={category.color} />
+        <Text>{category.name}</Text>
+      </View>
+      <View style={styles.figures}>
+        <Text tone="soft">{label}</Text>
+        <Figure minor={inPeriod(yearly, 'monthly')} currency={currency} />
+      </View>
+    </Card>
+  );
+}
+
+function ExpenseMix({ budget }: { budget: Budget }): ReactElement {
+  const page = usePageStyle();
+  const switchedOff = useStoreState(({ open }) => open?.switchedOff ?? null);
+  const shown = withoutItems(budget, switchedOff);
+  const { slices, yearly, leftOut } = expenseMix(shown);
+  const currency = budget.primaryCurrency;
+  const note = leftOut.length
+    ? `Only ${currency} is shown. Amounts in ${leftOut.join(', ')} are excluded.`
+    : undefined;
+
+  const head = (
+    <View style={styles.head}>
+      <View style={styles.donut}>
+        <Donut slices={slices} />
+        <View style={styles.centre}>
+          <Room maxWidth={DONUT.size - 2 * DONUT.stroke} maxFontScale={BAR_FONT_SCALE}>
+            <Caption>Expenses</Caption>
+            <Figure size="title" inset={12} minor={inPeriod(yearly, 'monthly')} currency={currency} />
+            <Caption>a month</Caption>
+          </Room>
+        </View>
+      </View>
+      {note ? <Caption centered>{note}</Caption> : null}
+    </View>
+  );
+
+  return (
+    <Screen title="Expense mix">
+      {shown !== budget && <WhatIfBanner saved={budget} tried={shown} />}
+      {slices.length ? (
+        <FlatList
+          tabIndex={0}
+          data={slices}
+          keyExtractor={({ category }) => category.id}
+          renderItem={({ item }) => <LegendLine slice={item} currency={currency} />}
+          ListHeaderComponent={head}
+          contentContainerStyle={page}
+        />
+      ) : (
+        <Placeholder icon="pie-chart-outline" title="Add expenses to see the mix." message={note} />
+      )}
+    </Screen>
+  );
+}
+
+export function ExpenseMixScreen({ route }: ScreenProps<'ExpenseMix'>): ReactElement {
+  return <WithBudget id={route.params.budgetId}>{(budget) => <ExpenseMix budget={budget} />}</WithBudget>;
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Card, RowGroup } from '@/components/Card';
+import { useBackupCommands } from '@/components/commands/useBackupCommands';
+import { CurrencyField } from '@/components/CurrencyField';
+import { attempt } from '@/components/Notice/notices';
+import { OptionRow } from '@/components/OptionRow';
+import { Screen } from '@/components/Screen';
+import { usePageStyle } from '@/components/Screen/usePageStyle';
+import { showSheet } from '@/components/Sheet/sheets';
+import { Caption, Label, Text } from '@/components/Text';
+import type { ScreenProps } from '@/navigation/routes';
+import { useStore, useStoreState } from '@/store/hooks';
+import { DeleteAllForm } from './DeleteAllForm';
+import { styles } from './styles';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const store = useStore();
+  const page = usePageStyle();
+  const { exportBackup } = useBackupCommands();
+  const defaultCurrency = useStoreState(({ settings }) => settings.defaultCurrency);
+  const hasBudgets = useStoreState(({ summaries }) => summaries.length > 0);
+  const showList = (): unknown => navigation.isFocused() && navigation.popToTop();
+
+  const askToDeleteAll = (): void =>
+    showSheet({
+      title: 'Delete all data?',
+      message: 'Every budget and setting on this device will be removed. This cannot be undone.',
+      content: <DeleteAllForm onDeleted={showList} />,
+    });
+
+  return (
+    <Screen title="Settings">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={page}>
+        <Card>
+          <CurrencyField
+            label="Default currency"
+            value={defaultCurrency}
+            onChange={(code) => attempt(() => store.setDefaultCurrency(code))}
+          />
+          <Caption>New budgets start in this currency.</Caption>
+        </Card>
+        <Label heading={2} style={styles.heading}>
+          Your data
+        </Label>
+        <RowGroup>
+          <OptionRow
+            icon="share-outline"
+            title="Export all budgets"
+            disabled={!hasBudgets}
+            onPress={() => exportBackup()}
+          />
+          <OptionRow
+            icon="sparkles-outline"
+            title="Load sample budget"
+            onPress={() => attempt(() => store.loadSample().then(showList))}
+          />
+          <OptionRow icon="trash-outline" title="Delete all data" danger onPress={askToDeleteAll} />
+        </RowGroup>
+        <Label heading={2} style={styles.heading}>
+          Privacy
+        </Label>
+        <Card>
+          <Text>
+            Your data is stored only on this device. There is no account, and nothing is uploaded, not even to
+            the system’s cloud backup.
+          </Text>
+          <Text tone="soft">
+            Uninstalling the app or clearing its data removes every budget, so export first to keep a copy.
+          </Text>
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+}

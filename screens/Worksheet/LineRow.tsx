@@ -1,0 +1,107 @@
+import { memo, useCallback } from 'react';
+import { View, type TextInput } from 'react-native';
+import { AmountInput, AmountReading, KEEP_FOCUS } from '@/components/AmountField';
+import { Icon } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { Caption, Text } from '@/components/Text';
+import { currencyOf } from '@/lib/domain/money/currencies';
+import { schedulePhrase } from '@/lib/domain/schedule';
+import { readEntry } from '@/lib/domain/worksheet/entries';
+import type { Line } from '@/lib/domain/worksheet/layout';
+import { useRoom } from '@/lib/theme/room';
+import { useObserved } from '@/store/hooks';
+import { askForCurrency, askForSchedule } from './sheets';
+import { useStyles } from './styles';
+import type { LineFocus } from './useLineFocus';
+import type { Worksheet } from './useWorksheet';
+
+type Props = { line: Line; showCategory: boolean } & Pick<Worksheet, 'draft' | 'currencies' | 'addCurrency'> &
+  Pick<LineFocus, 'register' | 'next'>;
+
+/** Digits with at most two decimals mean just what they show, so they need no echo. */
+const PLAIN_NUMBER = /^\s*\d{0,7}([.,]\d{0,2})?\s*$/;
+
+export const LineRow = memo(function LineRow({
+  line,
+  showCategory,
+  draft,
+  currencies,
+  addCurrency,
+  register,
+  next,
+}: Props) {
+  const styles = useStyles();
+  const { fontScale } = useRoom();
+  const entry = useObserved(draft.entries, (entries) => entries.get(line.key));
+  const { amount, currency, times } = entry?.typed ?? line.start;
+  const reading = entry && readEntry(entry);
+  const { name, key } = line;
+  const { symbol, name: currencyName } = currencyOf(currency);
+  const schedule = schedulePhrase(times);
+  const inputRef = useCallback((input: TextInput | null) => register(key, input), [register, key]);
+
+  function setCurrency(code: string): void {
+    addCurrency(code);
+    draft.edit(line, { currency: code });
+  }
+
+  function changeCurrency(): void {
+    const other = currencies.length === 2 && currencies.find((code) => code !== currency);
+    if (other) setCurrency(other);
+    else askForCurrency(currencies, currency, setCurrency);
+  }
+
+  const sign = (
+    <Tap
+      label={`Currency of ${name}: ${currencyName}`}
+      repeatable
+      onPress={changeCurrency}
+      style={styles.sign}
+      {...KEEP_FOCUS}
+    >
+      <View style={styles.signFace}>
+        <Text size="small" medium tone="brand">
+          {symbol}
+        </Text>
+      </View>
+    </Tap>
+  );
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.lineParts}>
+        <Tap
+          label={`Schedule of ${name}: ${schedule}`}
+          onPress={() => askForSchedule(name, times, (chosen) => draft.edit(line, { times: chosen }))}
+          style={styles.name}
+        >
+          <Text medium={line.item !== undefined || reading !== undefined}>{name}</Text>
+          <View style={styles.schedule}>
+            <Caption>{showCategory ? `${line.destination.fields.name} · ${schedule}` : schedule}</Caption>
+            <Icon name="chevron-down" size={12} />
+          </View>
+        </Tap>
+        <AmountInput
+          ref={inputRef}
+          label={`${name} amount`}
+          prefix={sign}
+          clearable={false}
+          placeholder={line.start.amount}
+          returnKeyType="next"
+          invalid={Boolean(reading?.problem)}
+          value={amount}
+          onChangeText={(text) => draft.edit(line, { amount: text })}
+          onFocus={() => draft.active.set(line)}
+          onSubmitEditing={() => next(key)}
+          lineStyle={[styles.amount, { flexBasis: 44 + Math.max(90, amount.length * 11) * fontScale }]}
+          style={styles.input}
+        />
+      </View>
+      {reading && (reading.problem || !PLAIN_NUMBER.test(amount)) && (
+        <View style={styles.reading}>
+          <AmountReading error={reading.problem} payment={reading.payment} />
+        </View>
+      )}
+    </View>
+  );
+});
