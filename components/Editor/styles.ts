@@ -10,6 +10,9 @@ export const useStyles = themedStyles((palette) => ({
     maxWidth: READABLE_WIDTH,
     alignSelf: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.hairline,
     backgroundColor: palette.ground,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -23,5 +26,5 @@ export const useStyles = themedStyles((palette) => ({
     borderBottomColor: palette.hairline,
   },
   body: { flex: 1 },
-  fields: { padding: SPACE.form, gap: SPACE.gutter },
+  fields: { padding: SPACE.form, gap: SPACE.inset },
 }));

@@ -83,7 +83,7 @@ function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
         />,
         <IconButton
           key="edit"
-          icon="pencil-outline"
+          icon="create-outline"
           label="Edit budget"
           onPress={() => navigation.navigate('BudgetEditor', { budgetId: budget.id })}
         />,

@@ -104,7 +104,7 @@ export function useCommands(budgetId: string): Commands {
         showSheet({
           title: name,
           menu: [
-            { title: 'Edit', icon: 'pencil-outline', run: () => commands.editItem(item) },
+            { title: 'Edit', icon: 'create-outline', run: () => commands.editItem(item) },
             {
               title: 'Duplicate',
               icon: 'copy-outline',
@@ -136,7 +136,7 @@ export function useCommands(budgetId: string): Commands {
         showSheet({
           title: category.name,
           menu: [
-            { title: 'Edit', icon: 'pencil-outline', run: () => commands.editCategory(id) },
+            { title: 'Edit', icon: 'create-outline', run: () => commands.editCategory(id) },
             ...moves(categoriesOfKind(budget, category.kind), category, (to) =>
               change(`moving “${category.name}”`, (current) => reorderCategory(current, id, to)),
             ),

@@ -50,7 +50,7 @@ export function useBudgetList(): BudgetList {
         menu: [
           {
             title: 'Rename',
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             run: () => navigation.navigate('Rename', { budgetId: id }),
           },
           { title: 'Duplicate', icon: 'copy-outline', run: () => attempt(() => store.duplicate(id)) },

@@ -5,7 +5,7 @@ import { themedStyles } from '@/lib/theme/useTheme';
 export const useStyles = themedStyles((palette) => ({
   group: { gap: SPACE.snug },
   periods: { ...WRAP, gap: SPACE.gap },
-  period: { flexGrow: 1, minWidth: '45%' },
+  period: { minWidth: '47%' },
   net: { ...WRAP, justifyContent: 'center', columnGap: 6, rowGap: 0 },
   newCategory: {
     gap: SPACE.tight,

@@ -36,8 +36,9 @@ export const CategoryFooter = memo(function CategoryFooter({
                 label={`Subtotal ${speakMoney(inPeriod(yearly, period), currency)} ${PER_PERIOD[period]}`}
                 accessibilityHint="Shows how it is worked out"
                 onPress={() => commands.showCategoryWorking(id, currency, period)}
+                style={periods.length === 1 && styles.subtotal}
               >
-                <Label>{PERIOD_TITLES[period]}</Label>
+                <Label>{periods.length === 1 ? 'Subtotal' : PERIOD_TITLES[period]}</Label>
                 <Figure size="small" minor={inPeriod(yearly, period)} currency={currency} />
               </Tap>
             ))}

@@ -54,8 +54,8 @@ export const useStyles = themedStyles((palette) => {
       columnGap: SPACE.inset,
       rowGap: 0,
       justifyContent: 'space-between',
-      paddingVertical: SPACE.tight,
     },
+    subtotal: { ...SPREAD, flex: 1, alignContent: 'center', paddingRight: TOUCH - SPACE.inset },
     links: { ...WRAP, gap: 0, justifyContent: 'space-between', marginHorizontal: -SPACE.snug },
   };
 });

@@ -29,7 +29,7 @@ function SetAside({
   const styles = useStyles();
   const monthly = inPeriod(setAside, 'monthly');
   if (monthly === 0n) return null;
-  const sentence = (amount: string): string => `Set aside ${amount} a month for bills that come less often`;
+  const sentence = (amount: string): string => `Set aside ${amount} a month for less frequent bills`;
   return (
     <View
       accessible
@@ -111,7 +111,13 @@ function OtherCurrency({ periods, unfunded, onNarrow, ...props }: OtherProps): R
           <Text medium>{`${code} · ${name}`}</Text>
           {shareLeft ? <Caption>{shareLeft}</Caption> : null}
         </Tap>
-        <Total {...props} measure="net" figure={{ size: 'title' }} style={styles.end} />
+        <Total
+          {...props}
+          measure="net"
+          above={<Caption>Left each month</Caption>}
+          figure={{ size: 'title' }}
+          style={styles.end}
+        />
       </View>
       <View style={styles.stats}>
         <Total {...props} measure="income" above={<Label>Income</Label>} figure={{ tone: 'good' }} />

@@ -3,7 +3,7 @@ import { cardShape, ROW, SPREAD, WRAP } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/useTheme';
 
 export const useStyles = themedStyles((palette) => ({
-  summary: { gap: SPACE.gap, paddingTop: SPACE.form },
+  summary: { gap: 12, paddingTop: SPACE.section },
   hero: { alignItems: 'center' },
   heroFigure: { letterSpacing: -1.5 },
   tiles: { ...WRAP, alignItems: 'stretch', gap: SPACE.gap, marginTop: SPACE.tight },
@@ -20,7 +20,7 @@ export const useStyles = themedStyles((palette) => ({
   },
   toggles: { justifyContent: 'center' },
   card: { paddingVertical: 6, gap: 0 },
-  currencyHead: SPREAD,
+  currencyHead: { ...SPREAD, paddingVertical: 6 },
   currencyName: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   end: { alignItems: 'flex-end', marginLeft: 'auto' },
   stats: { ...WRAP, rowGap: 0, justifyContent: 'space-between' },

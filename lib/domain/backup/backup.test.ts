@@ -1,0 +1,183 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { anyBudget } from '@/testing/arbitraries';
+import { budgetOf, bytesOf, imported, itemsOf, newId, stamp } from '@/testing/budgets';
+import { sampleBudget } from '../sample';
+import { timesAYear } from '../schedule';
+import { currenciesOf, summaryOf } from '../totals';
+import { MAX_BACKUP_BYTES } from './format';
+import { replaceable, withFreeIds } from './ids';
+import { readBackup } from './read';
+import { backupFileName, writeBackup } from './write';
+
+const read = (json) => readBackup(bytesOf(json), stamp.now);
+
+function file({ item = {}, category = {}, budget = {}, top = {} } = {}) {
+  const rent = {
+    id: 'i',
+    name: 'Rent',
+    amount: 2200.0,
+    currency: 'SGD',
+    frequency: 'monthly',
+    note: null,
+    ...item,
+  };
+  const housing = { id: 'c', name: 'Housing', kind: 'expense', color: '#E07A5F', items: [rent], ...category };
+  const periods = { weekly: true, biweekly: false, yearly: true };
+  const home = {
+    id: 'b',
+    name: 'Home 2024',
+    primaryCurrency: 'SGD',
+    periods,
+    categories: [housing],
+    ...budget,
+  };
+  return { format: 'budget-backup', version: 1, exportedAt: '2024-05-02T09:00:00Z', budgets: [home], ...top };
+}
+const rentIn = (changes) => itemsOf(read(file({ item: changes })).budgets[0])[0];
+
+test('export then import returns the same budget', () => {
+  fc.assert(
+    fc.property(anyBudget, (budget) => {
+      expect(read(writeBackup([budget], new Date()))).toEqual({ budgets: [budget], warnings: [] });
+    }),
+  );
+});
+
+test('a reader who ignores paymentsPerYear gets the same totals', () => {
+  fc.assert(
+    fc.property(anyBudget, (budget) => {
+      const plain = JSON.parse(writeBackup([budget], new Date()), (key, value) =>
+        key === 'paymentsPerYear' ? undefined : value,
+      );
+      expect(summaryOf(read(plain).budgets[0]).nets).toEqual(summaryOf(budget).nets);
+    }),
+  );
+});
+
+describe('files as people save them', () => {
+  const clean = read(file());
+  const pretty = JSON.stringify(file(), null, 2);
+
+  test('the documented example', () => {
+    expect(summaryOf(clean.budgets[0]).nets).toEqual([{ currency: 'SGD', net: -2640000n }]);
+    expect(clean.budgets[0]).toMatchObject({ showWeekly: true, showBiweekly: false, showYearly: true });
+  });
+
+  test.each([
+    ['a byte-order mark', `\ufeff${pretty}`],
+    ['CRLF', pretty.replaceAll('\n', '\r\n')],
+    ['upper-case keys', pretty.replace(/"\w+":/g, (key) => key.toUpperCase())],
+    [
+      'other key order',
+      JSON.stringify(file(), (_, value) =>
+        value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value,
+      ),
+    ],
+    [
+      'letter case and spaces',
+      file({
+        item: { currency: ' sgd ', frequency: 'Monthly ', name: ' Rent' },
+        category: { kind: 'EXPENSE' },
+      }),
+    ],
+    ['extra keys', file({ item: { tags: [1] }, top: { app: 'other' } })],
+    [
+      'no format, version or note',
+      file({ item: { note: undefined }, top: { format: undefined, version: undefined } }),
+    ],
+  ])('%s', (_, json) => expect(read(json)).toEqual(clean));
+
+  test('missing or bad optional fields take their defaults', () => {
+    const [budget] = imported(
+      bytesOf(file({ budget: { periods: undefined, id: 7 }, category: { color: 'red;' } })),
+    );
+    expect(budget).toMatchObject({
+      id: expect.stringMatching(/^id-/),
+      showWeekly: false,
+      categories: [{ color: '#3B82F6' }],
+    });
+  });
+
+  test.each([
+    [{ amount: 0.1 + 0.2 }, 30, undefined],
+    [{ amount: 16.9 }, 1690, undefined],
+    [{ amount: 12.345, currency: 'KWD' }, 12345, undefined],
+    [{ amount: 1.005 }, 101, 'item “Rent”: The amount 1.005 is rounded to S$1.01.'],
+    [{ amount: 12.5, currency: 'JPY' }, 13, 'rounded to ¥13'],
+    [{ amount: 1e-300 }, 0, 'rounded to S$0.00'],
+    [{ frequency: 'daily' }, 220000, 'item “Rent”: Unknown frequency “daily”, so monthly is used.'],
+    [{ frequency: undefined }, 220000, 'No frequency'],
+  ])('%j', (item, minor, warning) => {
+    expect(rentIn(item)).toMatchObject({ amountMinor: minor, frequency: 'monthly' });
+    expect(read(file({ item })).warnings).toEqual(warning ? [expect.stringContaining(warning)] : []);
+  });
+
+  test('schedules', () => {
+    expect(rentIn({ frequency: 'Bi-Weekly' }).frequency).toBe('biweekly');
+    const counts = [4, 3, 2.5, 0, '4'].map(
+      (paymentsPerYear) => rentIn({ frequency: 'yearly', paymentsPerYear }).paymentsPerYear,
+    );
+    expect(counts).toEqual([4, null, null, null, null]);
+  });
+});
+
+test.each([
+  [
+    file({ item: { amount: -5 } }),
+    'Budget “Home 2024”, category “Housing”, item “Rent”: The amount cannot be negative.',
+  ],
+  [file({ item: { amount: '12' } }), 'item “Rent”: The amount must be a number'],
+  [file({ item: { amount: 999999999.999 } }), 'must be below 1,000,000,000'],
+  [JSON.stringify(file()).replace('2200', '1e999'), 'must be below 1,000,000,000'],
+  [file({ item: { currency: 'XYZ' } }), 'item “Rent”: Unknown currency “XYZ”'],
+  [file({ item: { name: '' } }), 'item 1: A name is needed'],
+  [file({ item: { note: 'n'.repeat(201) } }), 'at most 200 characters'],
+  [file({ item: { Amount: 1 } }), 'appears twice'],
+  [file({ category: { kind: 'saving' } }), 'category “Housing”: The kind must be'],
+  [file({ category: { items: [null] } }), 'item 1: It should be an object'],
+  [file({ budget: { periods: { weekly: 'yes' } } }), '“weekly” as true or false'],
+  [file({ top: { format: 'ledger' } }), 'format is “ledger”'],
+  [file({ top: { version: 2 } }), 'version 2, which is newer'],
+  [{ budgets: {} }, 'no “budgets” list'],
+  [{ budgets: [] }, 'nothing to import'],
+  [' \n', 'empty'],
+  ['name,amount', 'not valid JSON'],
+  [JSON.stringify(file()).slice(0, 150), 'cut off'],
+  ['['.repeat(100_000) + ']'.repeat(100_000), 'nested too deeply'],
+  [' '.repeat(MAX_BACKUP_BYTES + 1), 'larger than 5 MB'],
+])('refusal %#', (json, message) => expect(() => read(json)).toThrow(message));
+
+test('UTF-16 is refused by name', () => {
+  expect(() => readBackup(Buffer.from(`\ufeff${JSON.stringify(file())}`, 'utf16le'), stamp.now)).toThrow(
+    'not UTF-8',
+  );
+});
+
+test('ids are kept unless taken, and only the first namesake may replace', () => {
+  const [first] = read(file()).budgets;
+  const second = { ...first };
+  const ids = (budget) => [budget.id, budget.categories[0].id, itemsOf(budget)[0].id];
+  const fresh = expect.stringMatching(/^id-/);
+  expect(withFreeIds([first, second], new Set([first]), ['i'], newId).map(ids)).toEqual([
+    ['b', 'c', fresh],
+    [fresh, fresh, fresh],
+  ]);
+  expect(replaceable([first, second, budgetOf()], ['b'])).toEqual([true, false, false]);
+});
+
+test.each([
+  ['Home 2024', 'budget-home-2024-20270106.json'],
+  ['../Zoë’s café/', 'budget-zoes-cafe-20270106.json'],
+  ['家計 🏠', 'budget-export-20270106.json'],
+])('“%s” is exported as %s', (name, fileName) => {
+  expect(backupFileName(name, new Date(2027, 0, 6, 23, 59))).toBe(fileName);
+});
+
+test('each sample is a new copy, with several schedules and a second currency', () => {
+  const sample = sampleBudget(stamp);
+  expect(sample.isSample).toBe(true);
+  expect(sampleBudget(stamp).id).not.toBe(sample.id);
+  expect(currenciesOf(sample)).toEqual(['USD', 'PHP']);
+  expect(new Set(itemsOf(sample).map(timesAYear)).size).toBeGreaterThan(5);
+});
