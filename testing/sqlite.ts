@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import { openSqliteRepository } from '@/lib/storage/sqliteRepository';
-import { fillDiskSql, FREE_DISK_SQL } from './fullDisk';
+import { fillDiskSql, FREE_DISK_SQL } from './fullDisk.mjs';
 
 /** Real SQLite behind expo-sqlite's interface, with its habit of failing again on finalize. */
 export async function openDatabase(bytes?) {

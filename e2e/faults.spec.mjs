@@ -1,0 +1,212 @@
+import { fillDiskSql, FREE_DISK_SQL } from '../testing/fullDisk.mjs';
+import { App } from './support/App.mjs';
+import { budgetEntry, generatedBudget, HOME } from './support/backups.mjs';
+import { execSql, sqlValue } from './support/sql.mjs';
+import { expect, test } from './support/test.mjs';
+
+const FULL = 'Could not save — device storage is full';
+
+const contents = (page) =>
+  sqlValue(
+    page,
+    `SELECT json_array((SELECT group_concat(name || showYearly || updatedAt) FROM budgets),
+      (SELECT group_concat(name || sortOrder) FROM categories), (SELECT group_concat(name || amountMinor || currency) FROM items))`,
+  );
+
+const inBudget = (prepare) => async (app) => {
+  await app.open('Home');
+  await prepare?.(app);
+};
+const typed = (button, field, text) => async (app) => {
+  await app.tap(button);
+  await app.field(field).fill(text);
+};
+
+/** Each kind of write: how to get ready for it, and its last button. */
+const WRITES = {
+  'a new budget': [typed('New budget', 'Name', 'Flat'), 'Save'],
+  'a rename': [(app) => app.menu('Home', 'Rename').then(() => app.field('Name').fill('Flat')), 'Save'],
+  'a duplicate': [(app) => app.menu('Home'), 'Duplicate'],
+  'a deleted budget': [(app) => app.menu('Home', 'Delete'), 'Delete'],
+  'the sample': [(app) => app.tap('Settings'), 'Load sample budget'],
+  'an import': [(app) => app.pick([HOME]), 'Import'],
+  'a replace': [
+    (app) => app.pick([{ ...HOME, name: 'Newer' }]).then(() => app.tap('Replace existing', 'radio')),
+    'Import',
+  ],
+  'delete all': [
+    (app) =>
+      app.tap('Settings').then(() => typed('Delete all data', 'Type DELETE to confirm', 'DELETE')(app)),
+    'Delete all data',
+  ],
+  'an edited budget': [inBudget(typed('Edit budget', 'Name', 'Flat')), 'Save'],
+  'a category': [inBudget(typed('Add category', 'Name', 'Bees')), 'Save'],
+  'an item': [
+    inBudget((app) => app.tap('Add item').then(() => app.fillItem({ name: 'Honey', amount: '4' }))),
+    'Save',
+  ],
+  'another item': [
+    inBudget((app) => app.tap('Add item').then(() => app.fillItem({ name: 'Honey', amount: '4' }))),
+    'Save and add another',
+  ],
+  'the worksheet': [inBudget(typed('Worksheet', 'Bonus amount', '900')), 'Save'],
+  'money sent': [
+    inBudget((app) =>
+      typed('Send money', 'Amount sent', '5')(app).then(() => app.field('Amount that arrives').fill('7')),
+    ),
+    'Save',
+  ],
+  'a relabel': [
+    inBudget(async (app) => {
+      await app.tap('Edit budget');
+      await app.tap('Wrong currency? Relabel items');
+      await app.choose('Relabel as', 'EUR');
+    }),
+    'Relabel 4 USD items as EUR',
+  ],
+  'a move': [inBudget((app) => app.menu('Food')), 'Move up'],
+  'a deleted category': [inBudget((app) => app.menu('Food', 'Delete')), 'Delete its items too'],
+};
+
+const fieldValues = (page) =>
+  page.getByRole('textbox').evaluateAll((inputs) => inputs.map(({ value }) => value).filter(Boolean));
+
+for (const [name, [prepare, button]] of Object.entries(WRITES)) {
+  test(`a full disk during ${name} says so, and loses nothing`, async ({ app, page }) => {
+    await app.import([HOME]);
+    await prepare(app);
+    const before = [await contents(page), await fieldValues(page)];
+    await execSql(page, fillDiskSql());
+    await app.tap(button);
+    await expect(app.text(FULL).first()).toBeVisible();
+    expect([await contents(page), await fieldValues(page)]).toEqual(before);
+  });
+
+  test(`a double tap on ${name} writes once`, async ({ app, page }) => {
+    await app.import([HOME]);
+    await prepare(app);
+    await page.evaluate(() => {
+      window.transactions = 0;
+      window.onTransaction = () => window.transactions++;
+    });
+    const before = await contents(page);
+    await app.control(button).dblclick({ delay: 40 });
+    await expect.poll(() => contents(page)).not.toBe(before);
+    await page.waitForTimeout(200);
+    expect(await page.evaluate(() => window.transactions)).toBe(1);
+    await expect(page.getByRole('heading', { name: /^New (item|category)$/ })).toHaveCount(
+      button === 'Save and add another' ? 1 : 0,
+    );
+  });
+}
+
+test('a full disk leaves toggles and undo as they were, and they work once there is room', async ({
+  app,
+  page,
+}) => {
+  await app.start(HOME);
+  await app.addItem({ name: 'Honey', amount: '50' });
+  await execSql(page, fillDiskSql());
+  await app.tap('Yearly', 'switch');
+  await app.tap('Undo');
+  await expect(page.getByTestId('notice')).toHaveText(FULL);
+  await expect(app.control('Yearly', 'switch')).not.toBeChecked();
+  await expect(app.total('net')).toHaveText('$1,300.00');
+  await execSql(page, FREE_DISK_SQL);
+  await app.tap('Undo');
+  await expect(app.total('net')).toHaveText('$1,350.00');
+});
+
+test('Back during a save waits for it, and nothing shows before the commit', async ({ app, page }) => {
+  await app.start(HOME);
+  await app.tap('Add item');
+  await app.fillItem({ name: 'Honey', amount: '50' });
+  await page.evaluate(() => (window.holdCommits = true));
+  await app.tap('Save');
+  await app.tap('Close');
+  await expect(app.field('Name')).toHaveValue('Honey');
+  await expect(app.total('net')).toHaveText('$1,350.00');
+  await page.evaluate(() => window.sql.releaseCommits());
+  await expect(app.total('net')).toBeVisible();
+  await expect(app.total('net')).toHaveText('$1,300.00');
+});
+
+test('a second tab says so, and opens once the first is closed', async ({ app, page, context }) => {
+  await app.import([HOME]);
+  const second = new App(await context.newPage());
+  await second.page.goto(process.env.APP_URL);
+  await expect(second.text('The app is open in another tab')).toBeVisible();
+  await page.close();
+  await second.tap('Try again');
+  await expect(second.row('Home')).toBeVisible();
+});
+
+test('a route to a deleted budget leads back to the list', async ({ app, page }) => {
+  await app.start(HOME);
+  const address = page.url();
+  await app.tap('Back');
+  await app.menu('Home', 'Delete', 'Delete');
+  await expect(app.text('No budgets yet')).toBeVisible();
+  await page.goto(address);
+  await expect(app.text('This budget no longer exists')).toBeVisible();
+  await app.tap('Back to budgets');
+  await expect(app.text('No budgets yet')).toBeVisible();
+});
+
+test('damaged settings give the defaults, and keep the budgets', async ({ app, page }) => {
+  await app.import([HOME]);
+  await page.evaluate(() => localStorage.setItem('budget-settings', '{"defaultCurr'));
+  await page.reload();
+  await expect(app.row('Home')).toBeVisible();
+  await app.tap('Settings');
+  await expect(app.control('Default currency', 'combobox')).toHaveValue('USD');
+});
+
+test('a database from a newer version is explained, and never reset', async ({ app, page }) => {
+  await app.import([HOME]);
+  await execSql(page, 'PRAGMA user_version = 99');
+  await page.reload();
+  await expect(app.text('This app needs an update')).toBeVisible();
+  await execSql(page, 'PRAGMA user_version = 1');
+  await app.tap('Try again');
+  await expect(app.row('Home')).toContainText('$1,350.00');
+});
+
+test('a database that cannot be read is explained, and never reset', async ({ app, page }) => {
+  await app.import([HOME]);
+  await execSql(page, 'ALTER TABLE items RENAME TO mislaid');
+  await page.reload();
+  await expect(app.text('Your budgets could not be opened')).toBeVisible();
+  expect(await sqlValue(page, 'SELECT count(*) FROM mislaid')).toBe(4);
+});
+
+test('a render error shows a way back', async ({ app, page }) => {
+  await app.start(budgetEntry({ Food: [['Tea', 1]] }));
+  await page.evaluate(() => (String.prototype.normalize = undefined));
+  await app.tap('Worksheet');
+  await expect(app.text('This screen could not be shown')).toBeVisible();
+  await app.tap('Back to budgets');
+  await expect(app.row('Home')).toBeVisible();
+});
+
+test('a browser that runs out of quota mid-import keeps the old data, and saves again later', async ({
+  app,
+  page,
+  context,
+}) => {
+  const devtools = await context.newCDPSession(page);
+  const origin = process.env.APP_URL;
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1_500_000 });
+  await page.reload();
+  await app.import([HOME]);
+  await app.pick([generatedBudget('Large', 20_000)]);
+  await app.tap('Import');
+  await expect(page.getByTestId('import-error')).toHaveText(FULL);
+  await app.tap('Back');
+  await app.open('Home');
+  await app.addItem({ name: 'Honey', amount: '50' });
+  await page.goto(origin);
+  await expect(app.row('Home')).toContainText('$1,300.00');
+  await expect(app.row('Large')).toHaveCount(0);
+  expect(await sqlValue(page, 'PRAGMA integrity_check')).toBe('ok');
+});
