@@ -154,8 +154,11 @@ function clippedText() {
       if (edges.width && (left < edges.left - slack || right > edges.right + slack))
         found.push(`cut: ${data}`);
     }
-    if (parentElement.role !== 'img') continue;
-    if (lines.length > 1) found.push(`wrapped: ${data}`);
+    const digits = /\d[\d,.]+\d/.exec(data);
+    if (!digits) continue;
+    range.setStart(walker.currentNode, digits.index);
+    range.setEnd(walker.currentNode, digits.index + digits[0].length);
+    if (range.getClientRects().length > 1) found.push(`wrapped: ${data}`);
     if (parseFloat(getComputedStyle(parentElement).fontSize) < 11) found.push(`tiny: ${data}`);
   }
   return [...new Set(found)];

@@ -1,7 +1,7 @@
 import { budgetEntry, fileOf, HOME } from './support/backups.mjs';
 import { expect, test } from './support/test.mjs';
 
-const names = (page) => page.getByRole('button', { name: /left a month$/ });
+const names = (page) => page.getByRole('button', { name: /Left each month/ });
 
 test('a long press opens the menu and not the budget; rename and duplicate sort to the top', async ({
   app,

@@ -2,7 +2,7 @@ import { budgetEntry, HOME, paymentOf, readCase, timesOf } from './support/backu
 import { expect, test } from './support/test.mjs';
 
 const order = (page, pattern) => page.getByRole('button', { name: pattern });
-const ITEMS = /^(Rent|Repairs|Groceries)( copy)?, /;
+const ITEMS = /^(Rent|Repairs|Groceries)( copy)? /;
 
 /** Types a budget through the plain editors, making each category on the way. */
 async function typeIn(app, { name, primaryCurrency, categories }) {
@@ -78,7 +78,7 @@ test('figures explain themselves', async ({ app }) => {
   await app.tap('Close');
   await app.tap('Yearly', 'switch');
   await app.tap(app.row('Fees'));
-  await app.tap('Subtotal 300.00 US dollar a year');
+  await app.tap(app.page.getByRole('button', { name: /^Yearly 300.00 US dollar/i }));
   await expect(app.sheet).toContainText('Fees, a year');
 });
 

@@ -94,7 +94,7 @@ test('any currency is found by name, re-checks the amount, and is kept for the n
   await expect(app.field('Name')).toBeFocused();
   await expect(app.control('Currency', 'combobox')).toHaveValue('KWD');
   await app.tap('Close');
-  await expect(app.control('Net minus 12.500 Kuwaiti dinar a month')).toBeVisible();
+  await expect(app.control('Left each month minus 12.500 Kuwaiti dinar')).toBeVisible();
   await app.tap('Add item');
   await expect(app.control('USD, US dollar', 'radio')).toBeChecked();
 });
@@ -112,7 +112,7 @@ test('a category has a line per currency, and tapping a currency narrows the lis
   await expect(app.row('Food')).toContainText(
     /\$10\.00.*50% of USD expenses.*₱500\.00.*100% of PHP expenses/,
   );
-  await app.tap('Show only Philippine peso items');
+  await app.tap('PHP · Philippine peso');
   await expect(app.row('Rice')).toBeVisible();
   await expect(app.row('Bread').or(app.row('Fun'))).toHaveCount(0);
   await app.tap('All currencies', 'radio');

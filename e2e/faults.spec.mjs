@@ -1,6 +1,6 @@
 import { fillDiskSql, FREE_DISK_SQL } from '../testing/fullDisk.mjs';
 import { App } from './support/App.mjs';
-import { budgetEntry, generatedBudget, HOME } from './support/backups.mjs';
+import { budgetEntry, HOME } from './support/backups.mjs';
 import { execSql, sqlValue } from './support/sql.mjs';
 import { expect, test } from './support/test.mjs';
 
@@ -187,26 +187,4 @@ test('a render error shows a way back', async ({ app, page }) => {
   await expect(app.text('This screen could not be shown')).toBeVisible();
   await app.tap('Back to budgets');
   await expect(app.row('Home')).toBeVisible();
-});
-
-test('a browser that runs out of quota mid-import keeps the old data, and saves again later', async ({
-  app,
-  page,
-  context,
-}) => {
-  const devtools = await context.newCDPSession(page);
-  const origin = process.env.APP_URL;
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1_500_000 });
-  await page.reload();
-  await app.import([HOME]);
-  await app.pick([generatedBudget('Large', 20_000)]);
-  await app.tap('Import');
-  await expect(page.getByTestId('import-error')).toHaveText(FULL);
-  await app.tap('Back');
-  await app.open('Home');
-  await app.addItem({ name: 'Honey', amount: '50' });
-  await page.goto(origin);
-  await expect(app.row('Home')).toContainText('$1,300.00');
-  await expect(app.row('Large')).toHaveCount(0);
-  expect(await sqlValue(page, 'PRAGMA integrity_check')).toBe('ok');
 });

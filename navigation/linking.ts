@@ -4,7 +4,7 @@ import type { Routes } from './routes';
 
 /**
  * Gives a browser its Back button and reloading. The place is kept in the query, so the build runs
- * on any static server; a reload returns to the open budget or to Settings, never into an editor.
+ * on any static server; a reload returns to the open budget or to the list.
  */
 export const linking: LinkingOptions<Routes> = {
   enabled: Platform.OS === 'web',
@@ -22,6 +22,6 @@ export const linking: LinkingOptions<Routes> = {
     const budgetId = query.get('budget');
     const list = { name: 'BudgetList' };
     if (budgetId) return { routes: [list, { name: 'BudgetDetail', params: { budgetId } }] };
-    return { routes: query.get('screen') === 'Settings' ? [list, { name: 'Settings' }] : [list] };
+    return { routes: [list] };
   },
 };

@@ -4,7 +4,8 @@ import { currencyOf } from '@/lib/domain/money/currencies';
 import { formatNumber } from '@/lib/domain/money/format';
 import type { Payment } from '@/lib/domain/payment';
 import { onePayment } from '@/lib/domain/schedule';
-import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
+import { BAR_FONT_SCALE, TYPE_SIZES } from '@/lib/theme/metrics';
+import { figureWidth, useRoom } from '@/lib/theme/room';
 import { Input, type InputProps } from '../Field';
 import { Figure } from '../Figure';
 import { Problem } from '../Problem';
@@ -12,6 +13,9 @@ import { Room } from '../Room';
 import { Tap } from '../Tap';
 import { Label, Text } from '../Text';
 import { useStyles } from './styles';
+
+/** A form's margins, and the field's Clear button. */
+const BESIDE_DIGITS = 112;
 
 const OPERATORS = [
   { sign: '+', name: 'Plus' },
@@ -86,6 +90,10 @@ export function AmountField({ error, payment, currency, echoID, ref, ...input }:
   const styles = useStyles();
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
+  // Enlarged text gives way, down to the normal size, before digits scroll out of the field.
+  const { width, fontScale } = useRoom();
+  const fitting = (width - BESIDE_DIGITS) / figureWidth(currencyOf(currency).symbol + input.value);
+  const fontSize = Math.min(TYPE_SIZES.lead * fontScale, Math.max(TYPE_SIZES.lead, fitting));
 
   function addOperator(sign: string): void {
     input.onChangeText(withOperator(input.value, sign));
@@ -105,6 +113,7 @@ export function AmountField({ error, payment, currency, echoID, ref, ...input }:
         prefix={prefix}
         placeholder={formatNumber(0, currency)}
         invalid={Boolean(error)}
+        style={{ fontSize }}
         {...input}
       />
       <View style={styles.below}>

@@ -58,7 +58,7 @@ export function Button({
   );
 }
 
-type IconButtonProps = TapProps & { icon: IconName; look?: 'outlined' | 'filled' | 'bare' };
+type IconButtonProps = TapProps & { label: string; icon: IconName; look?: 'outlined' | 'filled' | 'bare' };
 
 export function IconButton({ icon, look = 'outlined', style, ...rest }: IconButtonProps): ReactElement {
   const styles = useStyles();

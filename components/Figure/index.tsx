@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+
 import { formatDifference, formatMoney, speakMoney } from '@/lib/domain/money/format';
-import { TYPE_SIZES } from '@/lib/theme/metrics';
+import type { TextStyle } from 'react-native';
+import { LINE_HEIGHT, TYPE_SIZES, type TypeSize } from '@/lib/theme/metrics';
 import { CARD_INSET, figureWidth, useRoom } from '@/lib/theme/room';
-import { Text, type Props as TextProps } from '../Text';
+import { Caption, Text, type Props as TextProps } from '../Text';
 import { styles } from './styles';
 
 export type Props = Pick<TextProps, 'size' | 'tone' | 'style' | 'testID'> & {
@@ -15,10 +16,16 @@ export type Props = Pick<TextProps, 'size' | 'tone' | 'style' | 'testID'> & {
   inset?: number;
 };
 
-// A browser reads the label of plain text only if it has a role that stands for its content.
-const SPOKEN_AS_LABEL = Platform.OS === 'web' ? 'img' : undefined;
+/** Shrinks text only if this figure in it would be wider than its whole column. */
+function useFit(figure: string, size: TypeSize, inset: number): TextStyle | undefined {
+  const { width, fontScale } = useRoom();
+  const fontSize = Math.floor((width - inset) / figureWidth(figure));
+  return fontSize < TYPE_SIZES[size] * fontScale
+    ? { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) }
+    : undefined;
+}
 
-/** An amount, whole and on one line. It shrinks only when it is wider than its whole column. */
+/** An amount, whole and on one line.  */
 export function Figure({
   minor,
   currency,
@@ -29,21 +36,39 @@ export function Figure({
   style,
   testID,
 }: Props): ReactElement {
-  const { width, fontScale } = useRoom();
   const text = signed ? formatDifference(minor, currency) : formatMoney(minor, currency);
-  const fontSize = Math.floor((width - inset) / figureWidth(text));
-  const tooWide = fontSize < TYPE_SIZES[size] * fontScale;
+  const fit = useFit(text, size, inset);
   return (
     <Text
       medium
       size={size}
       tone={tone ?? (minor < 0 ? 'bad' : 'ink')}
       testID={testID}
-      role={SPOKEN_AS_LABEL}
-      aria-label={(signed && minor > 0 ? 'plus ' : '') + speakMoney(minor, currency)}
-      style={[styles.figure, tooWide && { fontSize, lineHeight: Math.round(fontSize * 1.32) }, style]}
+      spoken={(signed && minor > 0 ? 'plus ' : '') + speakMoney(minor, currency)}
+      style={[styles.figure, fit, style]}
     >
       {text}
     </Text>
+  );
+}
+
+type SentenceProps = Pick<Props, 'minor' | 'currency' | 'inset' | 'style'> & {
+  words: (amount: string) => string;
+};
+
+/** A caption with an amount in it, which may wrap anywhere but inside that amount. */
+export function FigureCaption({
+  minor,
+  currency,
+  words,
+  inset = CARD_INSET,
+  style,
+}: SentenceProps): ReactElement {
+  const amount = formatMoney(minor, currency);
+  const fit = useFit(amount, 'small', inset);
+  return (
+    <Caption spoken={words(speakMoney(minor, currency))} style={[fit, style]}>
+      {words(amount)}
+    </Caption>
   );
 }

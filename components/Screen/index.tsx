@@ -8,6 +8,8 @@ import { Room } from '../Room';
 import { Text } from '../Text';
 import { useStyles } from './styles';
 
+const LONG_TITLE = 24;
+
 type Props = {
   title: string;
   /** Takes the place of the Back button. */
@@ -35,7 +37,13 @@ export function Screen({ title, leading, actions, wide, children }: Props): Reac
           <View style={styles.side}>
             {leading ?? <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
           </View>
-          <Text medium centered heading={1}>
+          <Text
+            medium
+            centered
+            heading={1}
+            size={title.length > LONG_TITLE ? 'small' : 'body'}
+            numberOfLines={3}
+          >
             {title}
           </Text>
           <View style={[styles.side, styles.sideEnd, { minWidth: Children.count(actions) * (TOUCH + 6) }]}>

@@ -10,8 +10,8 @@ import {
 import { styles } from './styles';
 
 export type Props = Omit<PressableProps, 'style' | 'onPress' | 'role' | 'children'> & {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Without one, the content is read out. */
+  label?: string;
   /** While a returned promise is pending, further presses are ignored. */
   onPress: () => unknown;
   role?: 'button' | 'checkbox' | 'switch' | 'radio';

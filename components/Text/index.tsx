@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import type { TypeSize } from '@/lib/theme/metrics';
 import { useRoom } from '@/lib/theme/room';
 import { sizeStyle, styles, useToneStyles } from './styles';
@@ -14,7 +14,12 @@ export type Props = TextProps & {
   capitals?: boolean;
   /** Makes it a heading of this level. */
   heading?: 1 | 2;
+  /** What a screen reader says in place of the text. */
+  spoken?: string;
 };
+
+// A browser reads the label of plain text only if it has a role that stands for its content.
+const SPOKEN_ROLE = Platform.OS === 'web' ? 'img' : undefined;
 
 /** The user's text size is applied here, not by the system, so that layout code knows the true sizes. */
 export function Text({
@@ -24,6 +29,7 @@ export function Text({
   centered,
   capitals,
   heading,
+  spoken,
   style,
   ...rest
 }: Props): ReactElement {
@@ -33,6 +39,7 @@ export function Text({
     <NativeText
       allowFontScaling={false}
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(spoken && { role: SPOKEN_ROLE, 'aria-label': spoken })}
       {...rest}
       style={[
         medium ? styles.medium : styles.regular,

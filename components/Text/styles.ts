@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { FONTS, TYPE_SIZES, type TypeSize } from '@/lib/theme/metrics';
+import { FONTS, LINE_HEIGHT, TYPE_SIZES, type TypeSize } from '@/lib/theme/metrics';
 import { themedStyles } from '@/lib/theme/useTheme';
 
 export const useToneStyles = themedStyles((palette) => ({
@@ -14,8 +14,8 @@ export const useToneStyles = themedStyles((palette) => ({
 }));
 
 export const styles = StyleSheet.create({
-  regular: { fontFamily: FONTS.regular, flexShrink: 1 },
-  medium: { fontFamily: FONTS.medium, flexShrink: 1 },
+  regular: { fontFamily: FONTS.regular, flexShrink: 1, minWidth: 0 },
+  medium: { fontFamily: FONTS.medium, flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.7 },
 });
@@ -27,7 +27,7 @@ export function sizeStyle(size: TypeSize, fontScale: number): TextStyle {
   const fontSize = TYPE_SIZES[size] * fontScale;
   const style =
     sizeStyles.get(key) ??
-    StyleSheet.create({ text: { fontSize, lineHeight: Math.round(fontSize * 1.32) } }).text;
+    StyleSheet.create({ text: { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) } }).text;
   sizeStyles.set(key, style);
   return style;
 }

@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import { fileOf } from './backups.mjs';
 
-const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}, `);
-
 /** Drives the app as a user would, by role and name. */
 export class App {
   /** Every tap and every Next since the page was opened. Typing and scrolling are free. */
@@ -18,7 +16,7 @@ export class App {
 
   /** A budget, category or item, whose accessible name goes on with its figures. */
   row(name) {
-    return this.page.getByRole('button', { name: startingWith(name) });
+    return this.page.getByRole('button').filter({ has: this.page.getByText(name, { exact: true }) });
   }
 
   field(name) {
@@ -106,6 +104,7 @@ export class App {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap(button);
     await (await chooser).setFiles(Array.isArray(file) ? fileOf(file) : file);
+    await this.control('Import backup', 'heading').waitFor();
   }
 
   async import(file) {

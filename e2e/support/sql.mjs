@@ -9,6 +9,7 @@ export function tapIntoSqlite() {
   let held = [];
 
   Worker.prototype.postMessage = function (message) {
+    // eslint-disable-next-line @typescript-eslint/no-this-alias -- the app's worker is only seen here
     worker = this;
     if (message.data?.source === 'BEGIN IMMEDIATE') window.onTransaction?.();
     if (window.holdCommits && message.data?.source === 'COMMIT') held.push(message);

@@ -7,8 +7,12 @@ export class NewerDatabaseError extends Error {}
 // Matched by wording: Android garbles SQLite's error code, and a browser or file system has none.
 const FULL = /database or disk is full|QuotaExceeded|ENOSPC|no space left|enough space/i;
 
+// In a private window a full quota makes a short write, the one cause of this error in the browser's SQLite.
+const SHORT_WRITE = /disk I\/O error/;
+
 export function isStorageFull(error: unknown): boolean {
-  return FULL.test(String(error));
+  const text = String(error);
+  return FULL.test(text) || (process.env.EXPO_OS === 'web' && SHORT_WRITE.test(text));
 }
 
 export function isOpenInAnotherTab(error: unknown): boolean {

@@ -4,18 +4,24 @@ import { View } from 'react-native';
 import { IconTile, type IconName } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useRoom } from '@/lib/theme/room';
 import { usePalette } from '@/lib/theme/useTheme';
 import { useStore } from '@/store/hooks';
 import { styles } from './styles';
 import type { ViewActions } from './useBudgetDetail';
 import type { Commands } from './useCommands';
 
+const LETTER_WIDTH = 7.4;
+
 type ToolProps = { title: string; icon: IconName; on?: boolean; onPress: () => void };
 
 function Tool({ title, icon, on, onPress }: ToolProps): ReactElement {
   const palette = usePalette();
+  // A title may break between its words, so that all the tools share one line on a small phone.
+  const flexBasis =
+    Math.max(...title.split(' ').map((word) => word.length)) * LETTER_WIDTH * useRoom().fontScale;
   return (
-    <Tap label={title} aria-expanded={on} onPress={onPress} style={styles.tool}>
+    <Tap label={title} aria-expanded={on} onPress={onPress} style={[styles.tool, { flexBasis }]}>
       <IconTile name={on ? 'close' : icon} color={palette.brandInk} />
       <Text size="tiny" tone="soft" centered>
         {title}

@@ -28,7 +28,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACE.tight,
     paddingVertical: 6,
-    paddingHorizontal: 3,
   },
   filters: { gap: SPACE.gap, marginTop: SPACE.gap },
   invitation: { marginTop: SPACE.gutter },

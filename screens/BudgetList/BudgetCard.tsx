@@ -8,7 +8,6 @@ import { Figure } from '@/components/Figure';
 import { IconTile } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Caption, Text } from '@/components/Text';
-import { speakMoney } from '@/lib/domain/money/format';
 import { inPeriod } from '@/lib/domain/schedule';
 import type { BudgetSummary } from '@/lib/domain/totals';
 import { usePalette } from '@/lib/theme/useTheme';
@@ -24,7 +23,6 @@ export const BudgetCard = memo(function BudgetCard({ summary, open, showMenu }: 
   const palette = usePalette();
   const { name, primaryCurrency, isSample, updatedAt } = summary;
   const nets = summary.nets.map(({ currency, net }) => ({ currency, minor: inPeriod(net, 'monthly') }));
-  const spoken = nets.map(({ minor, currency }) => speakMoney(minor, currency)).join(' and ');
 
   // Letting go after a long press would otherwise count as a tap too.
   const held = useRef(false);
@@ -44,7 +42,6 @@ export const BudgetCard = memo(function BudgetCard({ summary, open, showMenu }: 
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View collapsable={false}>
           <Tap
-            label={`${name}${isSample ? ', Sample' : ''}, ${spoken} left a month`}
             accessibilityActions={MENU_ACTION}
             onAccessibilityAction={() => showMenu(summary)}
             onTouchStart={() => (held.current = false)}
@@ -71,7 +68,12 @@ export const BudgetCard = memo(function BudgetCard({ summary, open, showMenu }: 
             {nets.map(({ currency, minor }, index) => (
               <View key={currency} style={styles.net}>
                 <Caption>{index === 0 ? 'Left each month' : `In ${currency}`}</Caption>
-                <Figure size={index === 0 ? 'title' : 'body'} minor={minor} currency={currency} />
+                <Figure
+                  size={index === 0 ? 'title' : 'body'}
+                  minor={minor}
+                  currency={currency}
+                  style={styles.figure}
+                />
               </View>
             ))}
           </Tap>

@@ -9,5 +9,6 @@ export const useStyles = themedStyles((palette) => ({
   words: { flex: 1 },
   name: { ...WRAP, rowGap: 0 },
   more: { position: 'absolute', top: 12, right: 6 },
+  figure: { marginLeft: 'auto' },
   net: { ...SPREAD, alignItems: 'baseline' },
 }));

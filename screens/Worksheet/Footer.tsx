@@ -12,6 +12,9 @@ import { useObserved } from '@/store/hooks';
 import { useStyles } from './styles';
 import type { Worksheet } from './useWorksheet';
 
+/** The bar's gutters, and the Save button. */
+const BESIDE_SAVE = 118;
+
 type Props = { worksheet: Worksheet };
 
 /** Keys for the line in hand. With two currencies the line's own sign switches; with more, these chips do. */
@@ -57,6 +60,7 @@ function Keys({ worksheet: { draft, currencies, lineFocus } }: Props): ReactElem
 function Totals({ worksheet: { budget, draft, lineFocus, submit } }: Props): ReactElement {
   const styles = useStyles();
   const entries = [...useObserved(draft.entries, (all) => all).values()];
+  const nets = netsWith(budget, entries);
   const faulty = entries.filter((entry) => readEntry(entry)?.problem);
   const active = useObserved(draft.active, (line) => line?.key);
   // The line in hand shows its own problem; others may be out of sight.
@@ -74,12 +78,12 @@ function Totals({ worksheet: { budget, draft, lineFocus, submit } }: Props): Rea
         <View style={styles.nets}>
           <Label>Left each month</Label>
           <View style={styles.netFigures}>
-            {netsWith(budget, entries).map(({ currency, net }) => (
+            {nets.map(({ currency, net }) => (
               <Figure
                 key={currency}
                 testID={`worksheet-net-${currency}`}
-                size="lead"
-                inset={32}
+                size={nets.length > 2 ? 'small' : 'lead'}
+                inset={BESIDE_SAVE}
                 minor={inPeriod(net, 'monthly')}
                 currency={currency}
               />

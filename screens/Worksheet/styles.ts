@@ -28,8 +28,8 @@ export const useStyles = themedStyles((palette) => ({
   end: { marginTop: SPACE.form },
   keys: ROW,
   keyStrip: { gap: 6 },
-  totals: { ...ROW, flexWrap: 'wrap' },
-  nets: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  totals: ROW,
+  nets: { flex: 1 },
   netFigures: { ...WRAP, columnGap: 12, rowGap: 0 },
-  save: { minWidth: 96, flexGrow: 0, marginLeft: 'auto' },
+  save: { minWidth: 78, flexGrow: 0, marginLeft: 'auto' },
 }));

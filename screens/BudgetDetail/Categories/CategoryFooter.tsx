@@ -5,8 +5,7 @@ import { Figure } from '@/components/Figure';
 import { Tap } from '@/components/Tap';
 import { Label } from '@/components/Text';
 import type { Category, Period } from '@/lib/domain/budget';
-import { speakMoney } from '@/lib/domain/money/format';
-import { inPeriod, PER_PERIOD, PERIOD_TITLES } from '@/lib/domain/schedule';
+import { inPeriod, PERIOD_TITLES } from '@/lib/domain/schedule';
 import { sameRowProps, type Subtotal } from '../rows';
 import type { Commands } from '../useCommands';
 import { useStyles } from './styles';
@@ -33,7 +32,6 @@ export const CategoryFooter = memo(function CategoryFooter({
             {periods.map((period) => (
               <Tap
                 key={period}
-                label={`Subtotal ${speakMoney(inPeriod(yearly, period), currency)} ${PER_PERIOD[period]}`}
                 accessibilityHint="Shows how it is worked out"
                 onPress={() => commands.showCategoryWorking(id, currency, period)}
                 style={periods.length === 1 && styles.subtotal}

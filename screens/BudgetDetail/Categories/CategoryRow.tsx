@@ -5,7 +5,6 @@ import { Icon, IconTile } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Caption, Text } from '@/components/Text';
 import type { Category } from '@/lib/domain/budget';
-import { speakMoney } from '@/lib/domain/money/format';
 import { iconOf } from '@/lib/domain/presets/library';
 import { inPeriod } from '@/lib/domain/schedule';
 import { counted } from '@/lib/domain/text';
@@ -46,16 +45,12 @@ export const CategoryRow = memo(function CategoryRow({
   }));
   const [first, ...others] = lines;
   const count = items.length ? counted(items.length, 'item') : 'No items yet';
-  const spoken = lines.map(
-    ({ monthly, currency, share }) => `${speakMoney(monthly, currency)} a month${share && `, ${share}`}`,
-  );
   const showMenu = (): void => commands.showCategoryMenu(id);
 
   return (
     <View style={[styles.top, !expanded && styles.closed]}>
       <View style={styles.parts}>
         <Tap
-          label={[name, ...spoken, count].join(', ')}
           aria-expanded={expanded}
           repeatable
           onPress={() => onToggle(id)}

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Figure } from '@/components/Figure';
+import { Figure, FigureCaption } from '@/components/Figure';
 import { Tap } from '@/components/Tap';
 import { Caption, Text } from '@/components/Text';
 import type { Item } from '@/lib/domain/budget';
-import { formatMoney, speakMoney } from '@/lib/domain/money/format';
 import { inPeriod, onePayment, schedulePhrase, timesAYear, yearlyAmount } from '@/lib/domain/schedule';
 import type { Commands } from '../useCommands';
 import { ROW_INSET, RowControl } from './RowControl';
@@ -18,12 +17,6 @@ export const ItemRow = memo(function ItemRow({ item, on, commands }: Props) {
   const payment = onePayment(item);
   const schedule = schedulePhrase(timesAYear(item));
   const monthly = inPeriod(yearlyAmount(item), 'monthly');
-  const spoken = [
-    name,
-    `${speakMoney(payment, currency)} ${schedule}`,
-    `${speakMoney(monthly, currency)} a month`,
-    note,
-  ];
   const look = on === false ? ({ tone: 'soft', style: styles.off } as const) : undefined;
   const showMenu = (): void => commands.showItemMenu(item);
 
@@ -31,7 +24,6 @@ export const ItemRow = memo(function ItemRow({ item, on, commands }: Props) {
     <View style={styles.middle}>
       <View style={[styles.parts, styles.ruled]}>
         <Tap
-          label={spoken.filter(Boolean).join(', ')}
           onPress={() => commands.editItem(item)}
           onLongPress={showMenu}
           style={[styles.main, styles.item]}
@@ -39,7 +31,12 @@ export const ItemRow = memo(function ItemRow({ item, on, commands }: Props) {
           <View style={styles.spread}>
             <View style={styles.words}>
               <Text {...look}>{name}</Text>
-              <Caption>{`${formatMoney(payment, currency)} ${schedule}`}</Caption>
+              <FigureCaption
+                minor={payment}
+                currency={currency}
+                inset={ROW_INSET}
+                words={(amount) => `${amount} ${schedule}`}
+              />
             </View>
             <View style={styles.end}>
               <Figure inset={ROW_INSET} minor={monthly} currency={currency} {...look} />

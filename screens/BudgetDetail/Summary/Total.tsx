@@ -32,7 +32,10 @@ export function Total({
   const minor = inPeriod(totals[measure], period);
   return (
     <Tap
-      label={`${MEASURE_TITLES[measure]} ${speakMoney(minor, currency)} ${PER_PERIOD[period]}`}
+      // A cell of a table has no words of its own to be read out.
+      label={
+        above ? undefined : `${MEASURE_TITLES[measure]} ${speakMoney(minor, currency)} ${PER_PERIOD[period]}`
+      }
       accessibilityHint="Shows how it is worked out"
       onPress={() => commands.showTotalWorking(measure, currency, period)}
       style={style}

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
+import { FigureCaption } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { attempt } from '@/components/Notice/notices';
 import { Tap } from '@/components/Tap';
 import { Caption, Label, Text } from '@/components/Text';
 import { OPTIONAL_PERIODS, periodsSwitchedOn, type Budget, type Period } from '@/lib/domain/budget';
 import { currencyOf } from '@/lib/domain/money/currencies';
-import { formatMoney, speakMoney } from '@/lib/domain/money/format';
 import { inPeriod, PERIOD_TITLES } from '@/lib/domain/schedule';
 import { currenciesOf, describeShareLeft, totalsIn, type CurrencyTotals } from '@/lib/domain/totals';
 import { unfundedCurrencies } from '@/lib/domain/transfer';
@@ -29,16 +29,14 @@ function SetAside({
   const styles = useStyles();
   const monthly = inPeriod(setAside, 'monthly');
   if (monthly === 0n) return null;
-  const sentence = (amount: string): string => `Set aside ${amount} a month for less frequent bills`;
+  const words = (amount: string): string => `Set aside ${amount} a month for less frequent bills`;
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={sentence(speakMoney(monthly, currency))}
-      style={!centered && styles.aside}
-    >
-      <Caption centered={centered}>{sentence(formatMoney(monthly, currency))}</Caption>
-    </View>
+    <FigureCaption
+      minor={monthly}
+      currency={currency}
+      words={words}
+      style={centered ? styles.centered : styles.aside}
+    />
   );
 }
 
@@ -107,7 +105,7 @@ function OtherCurrency({ periods, unfunded, onNarrow, ...props }: OtherProps): R
   return (
     <Card style={styles.card}>
       <View style={styles.currencyHead}>
-        <Tap label={`Show only ${name} items`} onPress={onNarrow} style={styles.currencyName}>
+        <Tap accessibilityHint="Shows only its items" onPress={onNarrow} style={styles.currencyName}>
           <Text medium>{`${code} · ${name}`}</Text>
           {shareLeft ? <Caption>{shareLeft}</Caption> : null}
         </Tap>

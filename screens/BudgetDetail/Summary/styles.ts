@@ -24,6 +24,7 @@ export const useStyles = themedStyles((palette) => ({
   currencyName: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   end: { alignItems: 'flex-end', marginLeft: 'auto' },
   stats: { ...WRAP, rowGap: 0, justifyContent: 'space-between' },
+  centered: { textAlign: 'center' },
   aside: { paddingBottom: SPACE.snug },
   hint: { ...ROW, gap: 6, justifyContent: 'flex-start' },
   table: { paddingTop: SPACE.gap },

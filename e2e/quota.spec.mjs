@@ -1,0 +1,54 @@
+import { chromium, expect, test } from '@playwright/test';
+import { launchOptions } from '../scripts/chromium.mjs';
+import { App } from './support/App.mjs';
+import { generatedBudget } from './support/backups.mjs';
+import { sqlValue, tapIntoSqlite } from './support/sql.mjs';
+
+// A small import runs out of room as it commits, a large one in the middle of a statement.
+for (const [profile, size] of [
+  ['normal', 4000],
+  ['normal', 30_000],
+  ['private', 4000],
+]) {
+  test(`a ${profile} window that runs out of quota importing ${size} items keeps the old data`, async ({
+    context: privateWindow,
+  }, testInfo) => {
+    const context =
+      profile === 'private'
+        ? privateWindow
+        : await chromium.launchPersistentContext(testInfo.outputPath('profile'), launchOptions());
+    await context.addInitScript(tapIntoSqlite);
+    const page = await context.newPage();
+    const app = new App(page);
+    const origin = process.env.APP_URL;
+    const devtools = await context.newCDPSession(page);
+    // Chromium reserves a megabyte for each of SQLite's six files, unless they live in memory.
+    await devtools.send('Storage.overrideQuotaForOrigin', {
+      origin,
+      quotaSize: profile === 'private' ? 2e6 : 7.5e6,
+    });
+    await page.goto(origin);
+    await app.import([generatedBudget('Small', 10)]);
+
+    const error = page.getByTestId('import-error');
+    let stored = 10;
+    for (let round = 0; round < 20; round++) {
+      await app.pick([generatedBudget(`Large ${round}`, size)]);
+      await app.tap('Import');
+      await error.or(app.control('Settings')).waitFor();
+      if (await error.count()) break;
+      stored += size;
+    }
+    await expect(error).toHaveText('Could not save — device storage is full');
+    expect(await sqlValue(page, 'SELECT count(*) FROM items')).toBe(stored);
+
+    await app.tap('Back');
+    await app.open('Small');
+    await app.addItem({ name: 'Honey', amount: '50' });
+    await page.goto(origin);
+    await app.row('Small').waitFor();
+    expect(await sqlValue(page, 'SELECT count(*) FROM items')).toBe(stored + 1);
+    expect(await sqlValue(page, 'PRAGMA integrity_check')).toBe('ok');
+    await context.close();
+  });
+}
