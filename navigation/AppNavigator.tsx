@@ -19,6 +19,7 @@ import { TransferScreen } from '@/screens/Transfer';
 import { WorksheetScreen } from '@/screens/Worksheet';
 import { linking } from './linking';
 import type { Routes } from './routes';
+import { SCREEN_OPTIONS, screenLayout } from './stacking';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -56,7 +57,7 @@ export function AppNavigator(): ReactElement {
           initialState={recovering ? AT_THE_LIST : undefined}
           onStateChange={closeSheet}
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
             <Stack.Screen name="BudgetList" getComponent={() => BudgetListScreen} />
             <Stack.Screen name="BudgetDetail" getComponent={() => BudgetDetailScreen} />
             <Stack.Screen name="ExpenseMix" getComponent={() => ExpenseMixScreen} />

@@ -20,16 +20,16 @@ export type EditingActions = Readonly<{
   undo: () => Promise<string | undefined>;
   redo: () => Promise<string | undefined>;
   setSwitchedOff: (switchedOff: SwitchedOff | null) => void;
-  reveal: (categoryId: string) => void;
 }>;
+
+function soleCategoryThatGrew(before: Budget, after: Budget): OpenBudget['revealed'] {
+  const sizes = new Map(before.categories.map(({ id, items }) => [id, items.length]));
+  const [first, second] = after.categories.filter(({ id, items }) => items.length > (sizes.get(id) ?? 0));
+  return first && !second ? { categoryId: first.id } : undefined;
+}
 
 export function editingActions(context: Context): EditingActions {
   const { get, patch, enqueue, repository, stamp } = context;
-
-  function patchOpen(changes: Partial<OpenBudget>): void {
-    const { open } = get();
-    if (open) patch({ open: { ...open, ...changes } });
-  }
 
   async function commit(
     stored: Budget,
@@ -43,7 +43,12 @@ export function editingActions(context: Context): EditingActions {
       summaries: summariesWith(context, [budget]),
       open:
         open?.budget.id === budget.id
-          ? { ...open, budget, ...history(open, { ...step, budget: stored }) }
+          ? {
+              ...open,
+              budget,
+              revealed: soleCategoryThatGrew(stored, budget),
+              ...history(open, { ...step, budget: stored }),
+            }
           : open,
     });
   }
@@ -91,7 +96,9 @@ export function editingActions(context: Context): EditingActions {
     },
     undo: () => travel('past', 'future'),
     redo: () => travel('future', 'past'),
-    setSwitchedOff: (switchedOff) => patchOpen({ switchedOff }),
-    reveal: (categoryId) => patchOpen({ revealed: { categoryId } }),
+    setSwitchedOff(switchedOff) {
+      const { open } = get();
+      if (open) patch({ open: { ...open, switchedOff } });
+    },
   };
 }

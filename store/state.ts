@@ -16,7 +16,7 @@ export type OpenBudget = Readonly<{
   future: readonly Step[];
   /** Null outside what-if. */
   switchedOff: SwitchedOff | null;
-  /** The category that last received an item, for the detail screen to expand. */
+  /** The category that the last change added items to, for the detail screen to expand. */
   revealed?: Readonly<{ categoryId: string }>;
 }>;
 

@@ -12,6 +12,7 @@ import { Problem } from '../Problem';
 import { Room } from '../Room';
 import { Tap } from '../Tap';
 import { Label, Text } from '../Text';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 /** A form's margins, and the field's Clear button. */
@@ -32,7 +33,7 @@ export const KEEP_FOCUS =
 export const withOperator = (text: string, sign: string): string => text.replace(/[-+−×÷*/]\s*$/, '') + sign;
 
 /** The keys that a number pad lacks. */
-export function OperatorKeys({
+export const OperatorKeys = memoControl(function OperatorKeys({
   onKey,
   disabled,
 }: {
@@ -61,7 +62,7 @@ export function OperatorKeys({
       </View>
     </Room>
   );
-}
+});
 
 export function AmountInput({ style, ...rest }: InputProps): ReactElement {
   return <Input inputMode="decimal" autoCorrect={false} {...rest} style={[useStyles().input, style]} />;
@@ -86,7 +87,14 @@ export function AmountReading({ error, payment, testID }: ReadingProps): ReactEl
 type Props = Omit<InputProps, 'ref'> &
   ReadingProps & { currency: string; echoID?: string; ref?: RefObject<TextInput | null> };
 
-export function AmountField({ error, payment, currency, echoID, ref, ...input }: Props): ReactElement {
+export const AmountField = memoControl(function AmountField({
+  error,
+  payment,
+  currency,
+  echoID,
+  ref,
+  ...input
+}: Props): ReactElement {
   const styles = useStyles();
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
@@ -124,4 +132,4 @@ export function AmountField({ error, payment, currency, echoID, ref, ...input }:
       </View>
     </View>
   );
-}
+});

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../Icon';
 import { Tap, type Props as TapProps } from '../Tap';
 import { Text, type Tone } from '../Text';
 import { useToneStyles } from '../Text/styles';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 const TONES = {
@@ -27,7 +28,7 @@ type Props = Omit<TapProps, 'label'> & {
   busy?: boolean;
 };
 
-export function Button({
+export const Button = memoControl(function Button({
   title,
   label = title,
   look = 'primary',
@@ -56,11 +57,16 @@ export function Button({
       </Text>
     </Tap>
   );
-}
+});
 
 type IconButtonProps = TapProps & { label: string; icon: IconName; look?: 'outlined' | 'filled' | 'bare' };
 
-export function IconButton({ icon, look = 'outlined', style, ...rest }: IconButtonProps): ReactElement {
+export const IconButton = memoControl(function IconButton({
+  icon,
+  look = 'outlined',
+  style,
+  ...rest
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const color = { outlined: palette.ink, filled: palette.onBrand, bare: palette.inkSoft }[look];
@@ -69,4 +75,4 @@ export function IconButton({ icon, look = 'outlined', style, ...rest }: IconButt
       <Icon name={icon} color={color} />
     </Tap>
   );
-}
+});

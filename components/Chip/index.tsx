@@ -5,6 +5,7 @@ import { usePalette } from '@/lib/theme/useTheme';
 import { Icon } from '../Icon';
 import { Tap, type Props as TapProps } from '../Tap';
 import { Text } from '../Text';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 type Props = Omit<TapProps, 'label'> & {
@@ -15,7 +16,15 @@ type Props = Omit<TapProps, 'label'> & {
   /** For a button that stays pressed; a checkbox or radio has `checked`. */ selected?: boolean;
 };
 
-export function Chip({ title, label = title, color, faded, selected, style, ...rest }: Props): ReactElement {
+export const Chip = memoControl(function Chip({
+  title,
+  label = title,
+  color,
+  faded,
+  selected,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const tint = color ?? palette.brandInk;
@@ -38,7 +47,7 @@ export function Chip({ title, label = title, color, faded, selected, style, ...r
       </Text>
     </Tap>
   );
-}
+});
 
 /** Chips that wrap. */
 export function ChipGroup({ style, ...rest }: ViewProps): ReactElement {

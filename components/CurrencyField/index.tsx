@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { CURRENCIES } from '@/lib/domain/money/currencies';
 import { IconButton } from '../Button';
 import { ChipGroup } from '../Chip';
 import { Select } from '../Select';
+import { memoControl } from '../memoControl';
 import { CurrencyChips } from './CurrencyChips';
 import { CurrencySearch } from './CurrencySearch';
 import { styles } from './styles';
@@ -18,7 +19,12 @@ type Props = {
   inUse?: readonly string[];
 };
 
-export const CurrencyField = memo(function CurrencyField({ label, value, onChange, inUse = [] }: Props) {
+export const CurrencyField = memoControl(function CurrencyField({
+  label,
+  value,
+  onChange,
+  inUse = [],
+}: Props) {
   const [searching, setSearching] = useState(false);
 
   function choose(code: string): void {

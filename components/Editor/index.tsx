@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_FONT_SCALE, READABLE_WIDTH, SPACE } from '@/lib/theme/metrics';
@@ -12,10 +12,24 @@ import { useStyles } from './styles';
 
 type Props = { title: string; failure?: string; footer: ReactNode; children: ReactNode };
 
+const Heading = memo(function Heading({ title }: { title: string }) {
+  const navigation = useNavigation();
+  return (
+    <Room maxFontScale={BAR_FONT_SCALE}>
+      <View style={useStyles().header}>
+        <Text size="title" medium heading={1}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
+      </View>
+    </Room>
+  );
+});
+
 /** The tall sheet that every editor is drawn in. */
 export function Editor({ title, failure, footer, children }: Props): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
+
   const { top, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -24,14 +38,7 @@ export function Editor({ title, failure, footer, children }: Props): ReactElemen
     >
       <Room maxWidth={READABLE_WIDTH}>
         <View style={styles.sheet}>
-          <Room maxFontScale={BAR_FONT_SCALE}>
-            <View style={styles.header}>
-              <Text size="title" medium heading={1}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={navigation.goBack} />
-            </View>
-          </Room>
+          <Heading title={title} />
           <View style={styles.body}>{children}</View>
           <BottomBar>
             {failure ? <Problem message={failure} centered /> : null}

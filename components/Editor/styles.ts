@@ -1,5 +1,5 @@
 import { RADIUS, READABLE_WIDTH, SPACE } from '@/lib/theme/metrics';
-import { ROW } from '@/lib/theme/shapes';
+import { ROW, SELF_CONTAINED } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/useTheme';
 
 export const useStyles = themedStyles((palette) => ({
@@ -25,6 +25,6 @@ export const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },
-  body: { flex: 1 },
+  body: { flex: 1, ...SELF_CONTAINED },
   fields: { padding: SPACE.form, gap: SPACE.inset },
 }));

@@ -1,5 +1,5 @@
 import { useFormik, yupToFormErrors, type FormikErrors } from 'formik';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { string, ValidationError, type AnyObjectSchema, type Schema } from 'yup';
 
 /** A yup field that defers to a rule of the domain, so that forms and the importer share their rules. */
@@ -50,19 +50,12 @@ export function useForm<Values extends object>(initialValues: Values, schema: An
 
   const invalid = Object.keys(errors);
 
-  // Formik's setValues changes identity with every keystroke, which would redraw memoised fields.
-  const { setFormikState } = formik;
-  const set = useCallback(
-    (changes: Partial<Values>) =>
-      setFormikState((state) => ({ ...state, values: { ...state.values, ...changes } })),
-    [setFormikState],
-  );
-
   return {
     values,
     valid: invalid.length === 0,
     dirty: formik.dirty,
-    set,
+    set: (changes) =>
+      formik.setFormikState((state) => ({ ...state, values: { ...state.values, ...changes } })),
     field: (name) => ({
       value: String(values[name]),
       onChangeText(text) {

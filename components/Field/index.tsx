@@ -6,6 +6,7 @@ import { usePalette } from '@/lib/theme/useTheme';
 import { IconButton } from '../Button';
 import { Problem } from '../Problem';
 import { Caption, Label } from '../Text';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 export type InputProps = TextInputProps & {
@@ -76,7 +77,7 @@ export function Input({
 export type FieldProps = InputProps & { error?: string; hint?: ReactNode };
 
 /** An input with its label above, and its error or hint below. */
-export function Field({ error, hint, ...input }: FieldProps): ReactElement {
+export const Field = memoControl(function Field({ error, hint, ...input }: FieldProps): ReactElement {
   return (
     <View>
       <Label aria-hidden>{input.label}</Label>
@@ -84,7 +85,7 @@ export function Field({ error, hint, ...input }: FieldProps): ReactElement {
       <FieldMessage error={error} hint={hint} />
     </View>
   );
-}
+});
 
 export function FieldMessage({ error, hint }: Pick<FieldProps, 'error' | 'hint'>): ReactElement {
   return (

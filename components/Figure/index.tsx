@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { formatDifference, formatMoney, speakMoney } from '@/lib/domain/money/format';
 import type { TextStyle } from 'react-native';
@@ -26,7 +26,7 @@ function useFit(figure: string, size: TypeSize, inset: number): TextStyle | unde
 }
 
 /** An amount, whole and on one line.  */
-export function Figure({
+export const Figure = memo(function Figure({
   minor,
   currency,
   signed,
@@ -50,7 +50,7 @@ export function Figure({
       {text}
     </Text>
   );
-}
+});
 
 type SentenceProps = Pick<Props, 'minor' | 'currency' | 'inset' | 'style'> & {
   words: (amount: string) => string;

@@ -23,10 +23,16 @@ export const Icon = memo(function Icon({
 });
 
 /** `name` may come from the preset library, whose icons a test checks. */
-export function IconTile({ name, color }: { name: string; color: string }): ReactElement {
+export const IconTile = memo(function IconTile({
+  name,
+  color,
+}: {
+  name: string;
+  color: string;
+}): ReactElement {
   return (
     <View style={[styles.tile, { backgroundColor: wash(color) }]}>
       <Icon name={name as IconName} color={color} />
     </View>
   );
-}
+});

@@ -4,6 +4,7 @@ import { usePalette } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { Tap, type Props as TapProps } from '../Tap';
 import { Caption, Text } from '../Text';
+import { memoControl } from '../memoControl';
 import { styles } from './styles';
 
 type Props = Omit<TapProps, 'label'> & {
@@ -16,7 +17,15 @@ type Props = Omit<TapProps, 'label'> & {
 };
 
 /** A line of a menu, a list of suggestions or a settings group. */
-export function OptionRow({ title, detail, label, icon, leading, danger, ...rest }: Props): ReactElement {
+export const OptionRow = memoControl(function OptionRow({
+  title,
+  detail,
+  label,
+  icon,
+  leading,
+  danger,
+  ...rest
+}: Props): ReactElement {
   const palette = usePalette();
   return (
     <Tap label={label ?? (detail ? `${title}, ${detail}` : title)} {...rest} style={styles.row}>
@@ -28,4 +37,4 @@ export function OptionRow({ title, detail, label, icon, leading, danger, ...rest
       {rest.checked && rest.role === 'radio' && <Icon name="checkmark" color={palette.brandInk} />}
     </Tap>
   );
-}
+});

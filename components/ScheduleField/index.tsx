@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { NAMED_SCHEDULES } from '@/lib/domain/schedule';
 import { Field, type FieldProps } from '../Field';
 import { Select } from '../Select';
+import { memoControl } from '../memoControl';
 
 const OTHER = 'other';
 const OPTIONS = [
@@ -24,7 +25,11 @@ export function TimesField(props: Omit<FieldProps, 'label'>): ReactElement {
   );
 }
 
-export function ScheduleField({ value, onChangeText, error }: Props): ReactElement {
+export const ScheduleField = memoControl(function ScheduleField({
+  value,
+  onChangeText,
+  error,
+}: Props): ReactElement {
   // Typing "1" on the way to "10" must not turn the field into "Yearly".
   const [lastTyped, setLastTyped] = useState<string>();
   const isOther = value === lastTyped || !OPTIONS.some((option) => option.value === value);
@@ -45,4 +50,4 @@ export function ScheduleField({ value, onChangeText, error }: Props): ReactEleme
       {isOther && <TimesField autoFocus={!value} value={value} onChangeText={type} error={error} />}
     </>
   );
-}
+});

@@ -7,6 +7,7 @@ import { usePalette } from '@/lib/theme/useTheme';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Label, Text } from '../Text';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 export type Option = Readonly<{ value: string; title: string }>;
@@ -22,7 +23,14 @@ type Props = {
 };
 
 /** The platform's picker. On iOS that is a tall wheel, so it waits behind a row. */
-export function Select({ label, options, value, onChange, shortcuts, trailing }: Props): ReactElement {
+export const Select = memoControl(function Select({
+  label,
+  options,
+  value,
+  onChange,
+  shortcuts,
+  trailing,
+}: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { fontScale } = useRoom();
@@ -82,4 +90,4 @@ export function Select({ label, options, value, onChange, shortcuts, trailing }:
       {wheelOpen && picker}
     </View>
   );
-}
+});

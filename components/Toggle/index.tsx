@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap } from '../Tap';
+import { memoControl } from '../memoControl';
 import { useStyles } from './styles';
 
 /** A switch with a full-size touch target, which the platform's own lacks in a browser. */
-export function Toggle({
+export const Toggle = memoControl(function Toggle({
   label,
   on,
   onChange,
@@ -21,4 +22,4 @@ export function Toggle({
       </View>
     </Tap>
   );
-}
+});

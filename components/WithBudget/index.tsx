@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Budget } from '@/lib/domain/budget';
 import { useStoreState } from '@/store/hooks';
 import { Button } from '../Button';
@@ -18,16 +18,20 @@ export function Gone({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Draws its screen once the budget has been read. The detail screen, lower in the stack, opens it. */
-export function WithBudget({
-  id,
-  children,
-}: {
+type Props = {
   id: string;
+  /** For editors: keeps giving the budget as it first was, so that saving does not redraw them as they leave. */
+  asFound?: boolean;
   children: (budget: Budget) => ReactNode;
-}): ReactNode {
-  const budget = useStoreState(({ open }) => (open?.budget.id === id ? open.budget : undefined));
+};
+
+/** Draws its screen once the budget has been read. The detail screen, lower in the stack, opens it. */
+export function WithBudget({ id, asFound, children }: Props): ReactNode {
+  const [held, setHeld] = useState<Budget>();
+  const budget = useStoreState(({ open }) => held ?? (open?.budget.id === id ? open.budget : undefined));
   const name = useStoreState(({ summaries }) => summaries.find((summary) => summary.id === id)?.name);
+  if (asFound && budget && !held) setHeld(budget);
+
   if (budget) return children(budget);
   return name === undefined ? (
     <Gone title="This budget no longer exists" />

@@ -53,11 +53,19 @@ export function subtotalsOf(category: Category): YearlyByCurrency {
   return categorySums(category).all;
 }
 
+let lastCurrencies: readonly string[] = [];
+
+// Most edits leave the currencies as they were, and an identical list spares redrawing what shows it.
+const sameAsLast = (codes: readonly string[]): readonly string[] =>
+  codes.join() === lastCurrencies.join() ? lastCurrencies : (lastCurrencies = codes);
+
 /** The primary currency, used or not, then the items' other currencies by code. */
 export const currenciesOf: (budget: Budget) => readonly string[] = perObject((budget: Budget) =>
-  inDisplayOrder(
-    budget.primaryCurrency,
-    budget.categories.flatMap((category) => [...subtotalsOf(category).keys()]),
+  sameAsLast(
+    inDisplayOrder(
+      budget.primaryCurrency,
+      budget.categories.flatMap((category) => [...subtotalsOf(category).keys()]),
+    ),
   ),
 );
 

@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE } from './metrics';
 import type { Palette } from './palettes';
 
@@ -14,6 +14,12 @@ export const SPREAD = {
   justifyContent: 'space-between',
   columnGap: SPACE.gap,
 } as const;
+
+/** Tells a browser that changes around this box need not lay out what is in it, nor the reverse. */
+export const SELF_CONTAINED = (Platform.OS === 'web' ? { contain: 'strict' } : {}) as ViewStyle;
+
+/** For a long list's content. A browser lays out all of a flex column's rows again when one changes; of a block, only that one. */
+export const STACKED = (Platform.OS === 'web' ? { display: 'block' } : {}) as ViewStyle;
 
 export function cardShape(palette: Palette): ViewStyle {
   return {

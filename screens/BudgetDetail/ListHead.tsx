@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,22 +12,37 @@ import { styles } from './styles';
 import type { BudgetDetail } from './useBudgetDetail';
 import type { Commands } from './useCommands';
 
-type Props = { budget: Budget; detail: BudgetDetail; commands: Commands };
+function Search({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
+  const [text, setText] = useState('');
+
+  // The key shows at once; the list follows, and gives way to the next key.
+  function type(next: string): void {
+    setText(next);
+    startTransition(() => onSearch(next));
+  }
+
+  return (
+    <SearchInput
+      autoFocus
+      label="Search by name or note"
+      placeholder="Name or note"
+      value={text}
+      onChangeText={type}
+    />
+  );
+}
+
+type Props = { budget: Budget; searching: boolean; commands: Commands } & Pick<
+  BudgetDetail,
+  'currency' | 'view'
+>;
 
 /** What stands right above the categories: their filters, or the invitation to fill them in. */
-export function ListHead({ budget, detail: { query, currency, view }, commands }: Props): ReactElement {
+export function ListHead({ budget, searching, currency, view, commands }: Props): ReactElement {
   const currencies = currenciesOf(budget);
   return (
     <View style={styles.filters}>
-      {query !== null && (
-        <SearchInput
-          autoFocus
-          label="Search by name or note"
-          placeholder="Name or note"
-          value={query}
-          onChangeText={view.search}
-        />
-      )}
+      {searching && <Search onSearch={view.search} />}
       {currencies.length > 1 && (
         <ChipGroup role="radiogroup" aria-label="Show items in">
           <Chip

@@ -11,20 +11,20 @@ import { styles } from './styles';
 import type { ViewActions } from './useBudgetDetail';
 import type { Commands } from './useCommands';
 
-const LETTER_WIDTH = 7.4;
+const FITS_UNBROKEN = 356;
 
 type ToolProps = { title: string; icon: IconName; on?: boolean; onPress: () => void };
 
 function Tool({ title, icon, on, onPress }: ToolProps): ReactElement {
   const palette = usePalette();
-  // A title may break between its words, so that all the tools share one line on a small phone.
-  const flexBasis =
-    Math.max(...title.split(' ').map((word) => word.length)) * LETTER_WIDTH * useRoom().fontScale;
+  const { width, fontScale } = useRoom();
+  // On a small phone a title breaks between its words, so that all the tools still share one line.
+  const words = width < FITS_UNBROKEN * fontScale ? title.replace(/ (?=\w{3})/, '\n') : title;
   return (
-    <Tap label={title} aria-expanded={on} onPress={onPress} style={[styles.tool, { flexBasis }]}>
+    <Tap label={title} aria-expanded={on} onPress={onPress} style={styles.tool}>
       <IconTile name={on ? 'close' : icon} color={palette.brandInk} />
       <Text size="tiny" tone="soft" centered>
-        {title}
+        {words}
       </Text>
     </Tap>
   );

@@ -66,7 +66,13 @@ function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
           {tools}
         </>
       )}
-      <ListHead budget={budget} detail={detail} commands={commands} />
+      <ListHead
+        budget={budget}
+        searching={searching}
+        currency={detail.currency}
+        view={view}
+        commands={commands}
+      />
     </>
   );
 
@@ -114,7 +120,8 @@ function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
             }
             ListFooterComponent={searching && !twoPanes ? <View style={{ height: height * 0.7 }} /> : null}
             initialNumToRender={twoPanes ? 12 : 6}
-            windowSize={7}
+            windowSize={5}
+            maxToRenderPerBatch={6}
             keyboardShouldPersistTaps="handled"
             style={styles.list}
             contentContainerStyle={styles.listContent}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { READABLE_WIDTH, SPACE } from '@/lib/theme/metrics';
+import { STACKED } from '@/lib/theme/shapes';
 
 export const SIDE_PANE_WIDTH = 400;
 
@@ -14,7 +15,7 @@ export const styles = StyleSheet.create({
   side: { width: SIDE_PANE_WIDTH, flexGrow: 0, flexShrink: 0 },
   sideContent: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.inset },
   list: { flex: 1 },
-  listContent: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
+  listContent: { ...STACKED, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -28,6 +29,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACE.tight,
     paddingVertical: 6,
+    paddingHorizontal: 3,
   },
   filters: { gap: SPACE.gap, marginTop: SPACE.gap },
   invitation: { marginTop: SPACE.gutter },

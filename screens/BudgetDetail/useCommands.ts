@@ -64,13 +64,7 @@ export function useCommands(budgetId: string): Commands {
         .map((category) => ({
           title: category.name,
           detail: category.kind === 'income' ? 'Income' : undefined,
-          run: () =>
-            attempt(async () => {
-              await store.change(budgetId, `moving “${name}”`, (budget) =>
-                moveItemTo(budget, id, category.id),
-              );
-              store.reveal(category.id);
-            }),
+          run: () => change(`moving “${name}”`, (budget) => moveItemTo(budget, id, category.id)),
         }));
       showSheet({ title: `Move “${name}” to`, menu });
     }

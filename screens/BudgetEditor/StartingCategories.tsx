@@ -1,14 +1,15 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Caption, Label } from '@/components/Text';
+import { memoControl } from '@/components/memoControl';
 import { PRESETS, STARTING_SETS } from '@/lib/domain/presets/library';
 import { styles } from './styles';
 
 type Props = { chosen: readonly string[]; onChange: (keys: readonly string[]) => void };
 
-export const StartingCategories = memo(function StartingCategories({ chosen, onChange }: Props) {
+export const StartingCategories = memoControl(function StartingCategories({ chosen, onChange }: Props) {
   const [showAll, setShowAll] = useState(false);
   const [setName, setSetName] = useState<string>();
   // A category that a set ticked stays on show after it is unticked, so that chips do not jump.

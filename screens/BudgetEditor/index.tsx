@@ -15,8 +15,10 @@ import { styles } from './styles';
 import { useBudgetEditor } from './useBudgetEditor';
 
 function BudgetEditor({ budget }: { budget?: Budget }): ReactElement {
-  const { form, setCurrency, setPresets, failure, submit } = useBudgetEditor(budget);
+  const { form, failure, submit } = useBudgetEditor(budget);
   const { primaryCurrency, presets } = form.values;
+
+  const setCurrency = (code: string): void => form.set({ primaryCurrency: code });
 
   const offerRelabel = (saved: Budget): void =>
     showSheet({
@@ -68,7 +70,7 @@ function BudgetEditor({ budget }: { budget?: Budget }): ReactElement {
             )}
           </>
         ) : (
-          <StartingCategories chosen={presets} onChange={setPresets} />
+          <StartingCategories chosen={presets} onChange={(keys) => form.set({ presets: keys })} />
         )}
       </Fields>
     </Editor>

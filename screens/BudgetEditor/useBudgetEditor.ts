@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { object } from 'yup';
 import { rule, useForm, type Form } from '@/components/Editor/useForm';
 import { useSaving } from '@/components/Editor/useSaving';
@@ -14,8 +13,7 @@ type Values = { name: string; primaryCurrency: string; presets: readonly string[
 
 export type BudgetEditor = Readonly<{
   form: Form<Values>;
-  setCurrency: (code: string) => void;
-  setPresets: (keys: readonly string[]) => void;
+
   failure?: string;
   submit: () => unknown;
 }>;
@@ -26,7 +24,7 @@ export function useBudgetEditor(budget: Budget | undefined): BudgetEditor {
   const defaultCurrency = useStoreState(({ settings }) => settings.defaultCurrency);
   const saved = { name: budget?.name ?? '', primaryCurrency: budget?.primaryCurrency ?? defaultCurrency };
   const form = useForm<Values>({ ...saved, presets: [] }, SCHEMA);
-  const { values, set } = form;
+  const { values } = form;
 
   // Compared with the budget as it is now, since relabelling changes it while this form is open.
   const dirty =
@@ -42,8 +40,7 @@ export function useBudgetEditor(budget: Budget | undefined): BudgetEditor {
   return {
     form,
     failure,
-    setCurrency: useCallback((primaryCurrency) => set({ primaryCurrency }), [set]),
-    setPresets: useCallback((presets) => set({ presets }), [set]),
+
     submit: form.whenValid(() =>
       budget
         ? save(() =>

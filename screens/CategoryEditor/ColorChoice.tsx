@@ -1,14 +1,14 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
+import { memoControl } from '@/components/memoControl';
 import { CATEGORY_COLORS } from '@/lib/domain/colors';
 import { usePalette } from '@/lib/theme/useTheme';
 import { styles } from './styles';
 
 type Props = { value: string; original: string; onChange: (hex: string) => void };
 
-export const ColorChoice = memo(function ColorChoice({ value, original, onChange }: Props) {
+export const ColorChoice = memoControl(function ColorChoice({ value, original, onChange }: Props) {
   const palette = usePalette();
   // An imported category may have a colour of its own, which stays on offer.
   const isListed = CATEGORY_COLORS.some(({ hex }) => hex === original);

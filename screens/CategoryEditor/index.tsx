@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Editor, Fields, SaveButton } from '@/components/Editor';
@@ -16,9 +16,8 @@ import { styles } from './styles';
 import { useCategoryEditor } from './useCategoryEditor';
 
 function CategoryEditor({ budget, categoryId }: { budget: Budget; categoryId?: string }): ReactElement {
-  // Held from the start, so that deleting it does not redraw the editor as it leaves.
-  const [category] = useState(() => findCategory(budget, categoryId));
-  const { form, originalColor, setColor, failure, submit, remove } = useCategoryEditor(budget, category);
+  const category = findCategory(budget, categoryId);
+  const { form, originalColor, failure, submit, remove } = useCategoryEditor(budget, category);
   const { values, set } = form;
   if (categoryId !== undefined && !category) return <Gone title="This category no longer exists" />;
 
@@ -43,7 +42,7 @@ function CategoryEditor({ budget, categoryId }: { budget: Budget; categoryId?: s
         </View>
         <View style={styles.group}>
           <Label>Colour</Label>
-          <ColorChoice value={values.color} original={originalColor} onChange={setColor} />
+          <ColorChoice value={values.color} original={originalColor} onChange={(color) => set({ color })} />
         </View>
         {category && (
           <Button
@@ -61,7 +60,7 @@ function CategoryEditor({ budget, categoryId }: { budget: Budget; categoryId?: s
 
 export function CategoryEditorScreen({ route: { params } }: ScreenProps<'CategoryEditor'>): ReactElement {
   return (
-    <WithBudget id={params.budgetId}>
+    <WithBudget asFound id={params.budgetId}>
       {(budget) => <CategoryEditor budget={budget} categoryId={params.categoryId} />}
     </WithBudget>
   );

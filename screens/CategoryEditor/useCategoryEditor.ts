@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { object } from 'yup';
 import { askToDeleteCategory } from '@/components/commands/deletion';
 import { rule, useForm, type Form } from '@/components/Editor/useForm';
@@ -16,7 +16,7 @@ const SCHEMA = object({ name: rule((name) => nameProblem(name, LIMITS.categoryNa
 export type CategoryEditor = Readonly<{
   form: Form<CategoryFields>;
   originalColor: string;
-  setColor: (hex: string) => void;
+
   failure?: string;
   submit: () => unknown;
   remove: (category: Category) => void;
@@ -37,7 +37,7 @@ export function useCategoryEditor(budget: Budget, category: Category | undefined
   const store = useStore();
   const [initial] = useState(() => startingValues(budget, category));
   const form = useForm(initial, SCHEMA);
-  const { set, dirty } = form;
+  const { dirty } = form;
   const { save, failure } = useSaving(dirty);
   const fields = { ...form.values, name: cleanName(form.values.name) };
 
@@ -67,7 +67,7 @@ export function useCategoryEditor(budget: Budget, category: Category | undefined
     form,
     failure,
     originalColor: initial.color,
-    setColor: useCallback((color) => set({ color }), [set]),
+
     submit: form.whenValid(submit),
     remove: (doomed) => askToDeleteCategory(store, budget, doomed, save),
   };

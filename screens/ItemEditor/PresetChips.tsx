@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import { Chip, ChipStrip } from '@/components/Chip';
+import { memoControl } from '@/components/memoControl';
 import type { Budget } from '@/lib/domain/budget';
 import type { CategoryFields } from '@/lib/domain/edits';
 import { presetChips, type Suggestion } from '@/lib/domain/presets/suggestions';
@@ -11,7 +11,12 @@ type Props = {
   onChoose: (preset: Suggestion) => void;
 };
 
-export const PresetChips = memo(function PresetChips({ budget, category, currencies, onChoose }: Props) {
+export const PresetChips = memoControl(function PresetChips({
+  budget,
+  category,
+  currencies,
+  onChoose,
+}: Props) {
   const presets = presetChips(budget, category, currencies);
   if (!presets.length) return null;
   return (

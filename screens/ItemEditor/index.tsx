@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountField } from '@/components/AmountField';
 import { Button } from '@/components/Button';
@@ -21,12 +21,11 @@ import { PresetChips } from './PresetChips';
 import { useStyles } from './styles';
 import { useItemEditor } from './useItemEditor';
 
-function ItemEditor({ budget, itemId, categoryId }: { budget: Budget } & Routes['ItemEditor']): ReactElement {
+function ItemEditor({ found, itemId, categoryId }: { found: Budget } & Routes['ItemEditor']): ReactElement {
   const styles = useStyles();
-  // Held from the start, so that deleting it does not redraw the editor as it leaves.
-  const [placed] = useState(() => (itemId === undefined ? undefined : findItem(budget, itemId)));
-  const editor = useItemEditor(budget, placed, categoryId);
-  const { form, category, payment, lastAdded, amountInput } = editor;
+  const placed = useMemo(() => (itemId === undefined ? undefined : findItem(found, itemId)), [found, itemId]);
+  const editor = useItemEditor(found, placed, categoryId);
+  const { budget, form, category, payment, lastAdded, amountInput } = editor;
   const { currency } = form.values;
   if (itemId !== undefined && !placed) return <Gone title="This item no longer exists" />;
 
@@ -121,6 +120,8 @@ function ItemEditor({ budget, itemId, categoryId }: { budget: Budget } & Routes[
 
 export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>): ReactElement {
   return (
-    <WithBudget id={params.budgetId}>{(budget) => <ItemEditor budget={budget} {...params} />}</WithBudget>
+    <WithBudget asFound id={params.budgetId}>
+      {(budget) => <ItemEditor found={budget} {...params} />}
+    </WithBudget>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
+import { useMemo, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { deleteItem } from '@/components/commands/deletion';
 import { readAmountField } from '@/components/Editor/paymentRules';
@@ -24,6 +24,8 @@ import {
 } from './itemForm';
 
 export type ItemEditor = Readonly<{
+  /** The budget as the editor found it, or as "Save and add another" left it. */
+  budget: Budget;
   form: Form<ItemValues>;
   category: CategoryFields;
   /** Undefined while the amount is not valid. */
@@ -47,11 +49,12 @@ export type ItemEditor = Readonly<{
 }>;
 
 export function useItemEditor(
-  budget: Budget,
+  found: Budget,
   placed: PlacedItem | undefined,
   categoryId: string | undefined,
 ): ItemEditor {
   const store = useStore();
+  const [budget, setBudget] = useState(found);
   const saved = placed?.item;
   const [initial] = useState(() => startingValues(budget, placed, categoryId));
   const form = useForm(
@@ -76,18 +79,15 @@ export function useItemEditor(
   const currencies = useMemo(() => [...currenciesOf(budget), currency], [budget, currency]);
   const { payment } = readAmountField(values.amount, currency, values.times, saved);
 
-  const fillFromPreset = useCallback(
-    (suggestion: Suggestion) => {
-      set({
-        name: suggestion.name,
-        ...(!chosen.current.times && { times: String(suggestion.times) }),
-        ...(!chosen.current.currency && { currency: suggestion.currency ?? budget.primaryCurrency }),
-      });
-      setTypedName('');
-      amountInput.current?.focus();
-    },
-    [set, budget.primaryCurrency],
-  );
+  function fillFromPreset(suggestion: Suggestion): void {
+    set({
+      name: suggestion.name,
+      ...(!chosen.current.times && { times: String(suggestion.times) }),
+      ...(!chosen.current.currency && { currency: suggestion.currency ?? budget.primaryCurrency }),
+    });
+    setTypedName('');
+    amountInput.current?.focus();
+  }
 
   function takeSuggestion(suggestion: Suggestion): void {
     const { name, kind } = suggestion.category;
@@ -112,12 +112,13 @@ export function useItemEditor(
         ? moveItemTo(updateItem(next, saved.id, fields, stamp), saved.id, target)
         : addItem(next, target, fields, stamp);
     });
-    store.reveal(target);
+
     return target;
   }
 
   function startAnother(inCategory: string): void {
     const name = cleanName(values.name);
+    setBudget(store.state.get().open?.budget ?? budget);
     form.reset(blankItem(currency, inCategory));
     chosen.current = {
       times: false,
@@ -130,6 +131,7 @@ export function useItemEditor(
   }
 
   return {
+    budget,
     form,
     category,
     payment,
@@ -150,13 +152,10 @@ export function useItemEditor(
       chosen.current.times = true;
       set({ times });
     },
-    chooseCurrency: useCallback(
-      (code) => {
-        chosen.current.currency = true;
-        set({ currency: code });
-      },
-      [set],
-    ),
+    chooseCurrency(code) {
+      chosen.current.currency = true;
+      set({ currency: code });
+    },
     submit: form.whenValid(() => save(write)),
     submitAndAddAnother: form.whenValid(() => save(write, startAnother)),
     remove: (item) => save(() => deleteItem(store, budget.id, item)),

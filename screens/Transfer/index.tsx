@@ -105,7 +105,7 @@ function Transfer({ budget, arrivesIn }: { budget: Budget; arrivesIn?: string })
 
 export function TransferScreen({ route: { params } }: ScreenProps<'Transfer'>): ReactElement {
   return (
-    <WithBudget id={params.budgetId}>
+    <WithBudget asFound id={params.budgetId}>
       {(budget) => <Transfer budget={budget} arrivesIn={params.arrivesIn} />}
     </WithBudget>
   );

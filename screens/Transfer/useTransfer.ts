@@ -67,9 +67,7 @@ export function useTransfer(budget: Budget, arrivesIn: string | undefined): Tran
   const sent = readAmountField(values.sent, values.sentIn, values.times).payment;
   const arrives = readAmountField(values.arrives, values.arrivesIn, values.times).payment;
 
-  // Judged against the budget as the form found it, not as saving leaves it.
-  const [before] = useState(budget);
-  const same = sent && sameExpense(before, sent);
+  const same = sent && sameExpense(budget, sent);
   const [answer, setAnswer] = useState<{ about?: Item; use: boolean }>();
   const useTwin = same !== undefined && (answer?.about === same.item ? answer.use : same.likely);
 

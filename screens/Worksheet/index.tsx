@@ -143,6 +143,7 @@ function Worksheet({ budget, categoryId }: { budget: Budget; categoryId?: string
         }
         onScrollToIndexFailed={lineFocus.onScrollToIndexFailed}
         initialNumToRender={14}
+        windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -153,7 +154,7 @@ function Worksheet({ budget, categoryId }: { budget: Budget; categoryId?: string
 
 export function WorksheetScreen({ route: { params } }: ScreenProps<'Worksheet'>): ReactElement {
   return (
-    <WithBudget id={params.budgetId}>
+    <WithBudget asFound id={params.budgetId}>
       {(budget) => <Worksheet budget={budget} categoryId={params.categoryId} />}
     </WithBudget>
   );

@@ -1,10 +1,10 @@
 import { SPACE, TOUCH } from '@/lib/theme/metrics';
 import { wash } from '@/lib/theme/palettes';
-import { ROW, SPREAD, WRAP } from '@/lib/theme/shapes';
+import { ROW, STACKED, SPREAD, WRAP } from '@/lib/theme/shapes';
 import { themedStyles } from '@/lib/theme/useTheme';
 
 export const useStyles = themedStyles((palette) => ({
-  list: { paddingHorizontal: SPACE.form, paddingBottom: SPACE.section },
+  list: { ...STACKED, paddingHorizontal: SPACE.form, paddingBottom: SPACE.section },
   intro: { gap: SPACE.gap, paddingTop: SPACE.gutter },
   heading: { ...ROW, marginTop: SPACE.form, marginBottom: SPACE.tight },
   headingWords: { flex: 1 },

@@ -14,7 +14,6 @@ import { useLineFocus, type LineFocus } from './useLineFocus';
 export type NewLine = Pick<Suggestion, 'name' | 'times' | 'currency'>;
 
 export type Worksheet = Readonly<{
-  /** The budget as the worksheet found it. */
   budget: Budget;
   rows: readonly Row[];
   draft: Draft;
@@ -29,9 +28,9 @@ export type Worksheet = Readonly<{
   submit: () => unknown;
 }>;
 
-export function useWorksheet(current: Budget, categoryId: string | undefined): Worksheet {
+export function useWorksheet(budget: Budget, categoryId: string | undefined): Worksheet {
   const store = useStore();
-  const [budget] = useState(current);
+
   const [draft] = useState(createDraft);
   const [currencies, setCurrencies] = useState(currenciesOf(budget));
   const [addedPresets, setAddedPresets] = useState<readonly Preset[]>([]);

@@ -18,7 +18,7 @@ export const useStyles = themedStyles((palette) => {
     marginBottom: SPACE.gap,
   };
   return {
-    heading: { ...SPREAD, minHeight: TOUCH, paddingLeft: SPACE.tight },
+    heading: { ...SPREAD, alignContent: 'center', minHeight: TOUCH, paddingLeft: SPACE.tight },
     top: {
       ...sides,
       paddingTop: 12,
