@@ -1,9 +1,10 @@
 import { useRef, type ReactElement, type RefObject } from 'react';
-import { Platform, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { currencyOf } from '@/lib/domain/money/currencies';
 import { formatNumber } from '@/lib/domain/money/format';
 import type { Payment } from '@/lib/domain/payment';
 import { onePayment } from '@/lib/domain/schedule';
+import { KEEP_FOCUS, SKIP_ON_TAB } from '@/lib/platform/browserProps';
 import { BAR_FONT_SCALE, TYPE_SIZES } from '@/lib/theme/metrics';
 import { figureWidth, useRoom } from '@/lib/theme/room';
 import { Input, type InputProps } from '../Field';
@@ -24,10 +25,6 @@ const OPERATORS = [
   { sign: '×', name: 'Times' },
   { sign: '÷', name: 'Divided by' },
 ];
-
-/** In a browser, pressing a button takes the focus, and the keyboard with it, from the field. */
-export const KEEP_FOCUS =
-  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
 /** Continues a sum. A second operator in a row replaces the first. */
 export const withOperator = (text: string, sign: string): string => text.replace(/[-+−×÷*/]\s*$/, '') + sign;
@@ -50,7 +47,7 @@ export const OperatorKeys = memoControl(function OperatorKeys({
             label={name}
             repeatable
             disabled={disabled}
-            tabIndex={-1}
+            {...SKIP_ON_TAB}
             onPress={() => onKey(sign)}
             style={styles.key}
           >

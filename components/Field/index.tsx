@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { SKIP_ON_TAB } from '@/lib/platform/browserProps';
 import { TYPE_SIZES } from '@/lib/theme/metrics';
 import { useRoom } from '@/lib/theme/room';
 import { usePalette } from '@/lib/theme/useTheme';
@@ -68,7 +69,7 @@ export function Input({
         style={[styles.input, { fontSize: TYPE_SIZES.lead * fontScale }, style]}
       />
       {clearable && rest.value ? (
-        <IconButton look="bare" icon="close-circle" label="Clear" tabIndex={-1} onPress={clear} />
+        <IconButton look="bare" icon="close-circle" label="Clear" {...SKIP_ON_TAB} onPress={clear} />
       ) : null}
     </View>
   );

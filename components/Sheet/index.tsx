@@ -24,7 +24,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       {sheet && (
         <Layer title={sheet.title} onClose={closeSheet}>
           <View style={styles.scrim} {...CLOSE_ON_TAP} />
-          <Panel key={sheet.key} sheet={sheet} />
+          <Panel key={sheet.id} sheet={sheet} />
         </Layer>
       )}
     </>

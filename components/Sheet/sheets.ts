@@ -23,11 +23,11 @@ export type Sheet = Readonly<{
 
 let opened = 0;
 
-export const currentSheet = createObservable<(Sheet & { key: number }) | undefined>(undefined);
+export const currentSheet = createObservable<(Sheet & { id: number }) | undefined>(undefined);
 
 export function showSheet(sheet: Sheet): void {
   Keyboard.dismiss();
-  currentSheet.set({ ...sheet, key: ++opened });
+  currentSheet.set({ ...sheet, id: ++opened });
 }
 
 export function closeSheet(): void {

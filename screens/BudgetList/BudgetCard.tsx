@@ -29,6 +29,7 @@ export const BudgetCard = memo(function BudgetCard({ summary, open, showMenu }: 
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
+        .withTestId(`hold-${summary.id}`)
         .runOnJS(true)
         .onStart(() => {
           held.current = true;

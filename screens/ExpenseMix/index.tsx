@@ -13,6 +13,7 @@ import type { Budget } from '@/lib/domain/budget';
 import { expenseMix, type Slice } from '@/lib/domain/mix';
 import { inPeriod } from '@/lib/domain/schedule';
 import { withoutItems } from '@/lib/domain/whatIf';
+import { STOP_ON_TAB } from '@/lib/platform/browserProps';
 import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStoreState } from '@/store/hooks';
@@ -71,7 +72,7 @@ function ExpenseMix({ budget }: { budget: Budget }): ReactElement {
       {shown !== budget && <WhatIfBanner saved={budget} tried={shown} />}
       {slices.length ? (
         <FlatList
-          tabIndex={0}
+          {...STOP_ON_TAB}
           data={slices}
           keyExtractor={({ category }) => category.id}
           renderItem={({ item }) => <LegendLine slice={item} currency={currency} />}

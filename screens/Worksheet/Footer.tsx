@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KEEP_FOCUS, OperatorKeys, withOperator } from '@/components/AmountField';
+import { OperatorKeys, withOperator } from '@/components/AmountField';
 import { Button } from '@/components/Button';
 import { CurrencyChips } from '@/components/CurrencyField/CurrencyChips';
 import { Figure } from '@/components/Figure';
@@ -8,6 +8,7 @@ import { Label } from '@/components/Text';
 import { inPeriod } from '@/lib/domain/schedule';
 import { counted } from '@/lib/domain/text';
 import { netsWith, readEntry } from '@/lib/domain/worksheet/entries';
+import { KEEP_FOCUS } from '@/lib/platform/browserProps';
 import { useObserved } from '@/store/hooks';
 import { useStyles } from './styles';
 import type { Worksheet } from './useWorksheet';

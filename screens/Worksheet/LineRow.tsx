@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react';
 import { View, type TextInput } from 'react-native';
-import { AmountInput, AmountReading, KEEP_FOCUS } from '@/components/AmountField';
+import { AmountInput, AmountReading } from '@/components/AmountField';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Caption, Text } from '@/components/Text';
@@ -8,6 +8,7 @@ import { currencyOf } from '@/lib/domain/money/currencies';
 import { schedulePhrase } from '@/lib/domain/schedule';
 import { readEntry } from '@/lib/domain/worksheet/entries';
 import type { Line } from '@/lib/domain/worksheet/layout';
+import { KEEP_FOCUS } from '@/lib/platform/browserProps';
 import { useRoom } from '@/lib/theme/room';
 import { useObserved } from '@/store/hooks';
 import { askForCurrency, askForSchedule } from './sheets';

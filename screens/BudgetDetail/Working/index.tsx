@@ -7,6 +7,7 @@ import { categoriesOfKind, type Budget, type Category, type Period } from '@/lib
 import { PER_PERIOD } from '@/lib/domain/schedule';
 import { MEASURE_TITLES, totalsIn, type Measure } from '@/lib/domain/totals';
 import { workingOfNet, workingOfSum, type Working, type WorkingLine } from '@/lib/domain/working';
+import { STOP_ON_TAB } from '@/lib/platform/browserProps';
 import { useStyles } from './styles';
 
 function Line({ line, currency }: { line?: WorkingLine; currency: string }): ReactElement | null {
@@ -27,7 +28,7 @@ function WorkingList({ working, currency }: { working: Working; currency: string
   const styles = useStyles();
   return (
     <FlatList
-      tabIndex={0}
+      {...STOP_ON_TAB}
       data={Array.from({ length: working.lineCount }, (_, index) => index)}
       keyExtractor={String}
       renderItem={({ item }) => <Line line={working.lineAt(item)} currency={currency} />}

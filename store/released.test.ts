@@ -1,0 +1,42 @@
+import fs from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { readBackup } from '@/lib/domain/backup/read';
+import { stamp } from '@/testing/budgets';
+import { sqliteRepository } from '@/testing/sqlite';
+import { memoryKeyValues, storeOn } from '@/testing/standIns';
+
+// Each folder holds what one release wrote for the same two budgets.
+describe.each(fs.readdirSync('testing/released'))('what release %s stored', (release) => {
+  const read = (name) => fs.readFileSync(`testing/released/${release}/${name}`);
+  const { budgets } = JSON.parse(read('backup.json').toString());
+  const exported = async (store) => JSON.parse((await store.prepareExport()).text).budgets;
+
+  test('its database and settings open whole', async () => {
+    const keyValues = memoryKeyValues(JSON.parse(read('settings.json').toString()));
+    const { store } = await storeOn({ repository: await sqliteRepository(read('budgets.db')), keyValues });
+    expect(await exported(store)).toMatchObject(budgets);
+    expect(store.state.get()).toMatchObject({
+      settings: { defaultCurrency: 'PHP' },
+      summaries: [
+        {
+          name: 'Zoë’s 家 🏠',
+          isSample: false,
+          nets: [
+            { currency: 'JPY', net: 3_600_000n },
+            { currency: 'KWD', net: -133_332n },
+          ],
+        },
+        { name: 'Sample household', isSample: true },
+      ],
+    });
+  });
+
+  test('its backup imports whole', async () => {
+    const { store } = await storeOn({ repository: await sqliteRepository() });
+    const backup = readBackup(read('backup.json'), stamp.now);
+    await store.importBudgets(backup.budgets, new Set());
+    const byId = (list) => [...list].sort((a, b) => a.id.localeCompare(b.id));
+    expect(backup.warnings).toEqual([]);
+    expect(byId(await exported(store))).toMatchObject(byId(budgets));
+  });
+});
