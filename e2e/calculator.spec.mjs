@@ -90,7 +90,7 @@ test('what-if moves every total, saves nothing, and ends on leaving', async ({ a
   await app.tap('Include Repairs', 'switch');
   await expect(app.total('net')).toHaveText('$1,800.00');
   await expect(app.row('Housing')).toContainText('$1,200.00');
-  await expect(page.getByTestId('what-if-banner')).toContainText('+$450.00');
+  await expect(page.getByTestId('what-if-banner')).toContainText('+$450.00a month, leaving$1,800.00');
   expect((await app.download(() => app.tap('Export'))).text).toContain('Groceries');
   await app.tap('Reset');
   await expect(app.total('net')).toHaveText('$1,350.00');
@@ -122,6 +122,17 @@ test('undo from the notice, and twenty steps back and forth, all stored', async 
   await expect(app.total('net')).toHaveText('$1,300.00');
 });
 
+test('a deletion’s notice goes when an editor opens, so that its Undo cannot act behind it', async ({
+  app,
+  page,
+}) => {
+  await app.start(HOME);
+  await app.menu('Food', 'Delete', 'Delete its items too');
+  await expect(page.getByTestId('notice')).toBeVisible();
+  await app.tap('Worksheet');
+  await expect(page.getByTestId('notice')).toHaveCount(0, { timeout: 2000 });
+});
+
 test('categories and items are arranged without dragging, and stay so', async ({ app, page }) => {
   await app.start(HOME);
   await app.tap('Expand all');
@@ -149,6 +160,13 @@ test('an item is entered with Next and Done alone', async ({ app, page }) => {
   await expect(app.field('Name')).toBeFocused();
   await page.keyboard.type('Snacks\n20\n');
   await expect(app.row('Food')).toContainText('$420.00');
+
+  // A saved amount is selected, so typing replaces it and never runs into it.
+  await app.tap(app.row('Snacks'));
+  await expect(app.field('Amount')).toHaveJSProperty('selectionStart', 0);
+  await expect(app.field('Amount')).toHaveJSProperty('selectionEnd', 5);
+  await page.keyboard.type('30\n');
+  await expect(app.row('Food')).toContainText('$430.00');
 });
 
 test('search reads names and notes, and leaves the summary whole', async ({ app, page }) => {

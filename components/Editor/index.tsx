@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_FONT_SCALE, READABLE_WIDTH, SPACE } from '@/lib/theme/metrics';
 import { Button, IconButton } from '../Button';
+import { hideNotice } from '../Notice/notices';
 import { Problem } from '../Problem';
 import { Room } from '../Room';
 import { BottomBar } from '../Screen';
@@ -31,6 +32,8 @@ export function Editor({ title, failure, footer, children }: Props): ReactElemen
   const styles = useStyles();
 
   const { top, left, right } = useSafeAreaInsets();
+  // A notice would cover the footer, and its Undo would change the budget under the editor.
+  useEffect(hideNotice, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,7 +1,7 @@
 import { themedStyles } from '@/lib/theme/useTheme';
 
 export const useStyles = themedStyles((palette) => ({
-  target: { width: 52, alignItems: 'center' },
+  target: { width: 62, alignItems: 'center' },
   track: {
     width: 40,
     height: 24,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Budget } from '@/lib/domain/budget';
 import { inPeriod } from '@/lib/domain/schedule';
+import { totalsIn } from '@/lib/domain/totals';
 import { netDifferences } from '@/lib/domain/whatIf';
 import { BAR_FONT_SCALE } from '@/lib/theme/metrics';
 import { useStore } from '@/store/hooks';
@@ -25,7 +26,12 @@ export function WhatIfBanner({ saved, tried }: { saved: Budget; tried: Budget })
           {netDifferences(saved, tried).map(({ currency, net }) => (
             <View key={currency} style={styles.difference}>
               <Figure signed size="small" minor={inPeriod(net, 'monthly')} currency={currency} />
-              <Text size="small">a month</Text>
+              <Text size="small">a month, leaving</Text>
+              <Figure
+                size="small"
+                minor={inPeriod(totalsIn(tried, currency).net, 'monthly')}
+                currency={currency}
+              />
             </View>
           ))}
         </View>

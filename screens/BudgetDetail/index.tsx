@@ -47,25 +47,20 @@ function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
   }, [searching]);
 
   const summaryCard = <Summary saved={budget} shown={shown} commands={commands} narrowTo={view.narrowTo} />;
-  const tools = (
-    <Tools
-      budgetId={budget.id}
-      whatIf={switchedOff !== null}
-      searching={searching}
-      search={view.search}
-      commands={commands}
-    />
-  );
   const head = (
     <>
       {!twoPanes && (
-        <>
-          <View ref={summary} collapsable={false}>
-            {summaryCard}
-          </View>
-          {tools}
-        </>
+        <View ref={summary} collapsable={false}>
+          {summaryCard}
+        </View>
       )}
+      <Tools
+        budgetId={budget.id}
+        whatIf={switchedOff !== null}
+        searching={searching}
+        search={view.search}
+        commands={commands}
+      />
       <ListHead
         budget={budget}
         searching={searching}
@@ -99,10 +94,7 @@ function BudgetDetail({ budget }: { budget: Budget }): ReactElement {
       <View style={[styles.panes, !twoPanes && { maxWidth: READABLE_WIDTH }]}>
         {twoPanes && (
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
-            <Room maxWidth={SIDE_PANE_WIDTH}>
-              {summaryCard}
-              {tools}
-            </Room>
+            <Room maxWidth={SIDE_PANE_WIDTH}>{summaryCard}</Room>
           </ScrollView>
         )}
         <Room maxWidth={twoPanes ? Math.min(READABLE_WIDTH, width - SIDE_PANE_WIDTH) : undefined}>

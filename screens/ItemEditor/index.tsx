@@ -88,6 +88,7 @@ function ItemEditor({ found, itemId, categoryId }: { found: Budget } & Routes['I
             testID="amount-input"
             echoID="amount-echo"
             autoFocus={Boolean(placed)}
+            selectTextOnFocus={Boolean(placed)}
             returnKeyType="done"
             currency={currency}
             payment={payment}

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AmountInput, AmountReading } from '@/components/AmountField';
 import { Icon } from '@/components/Icon';
@@ -13,11 +13,12 @@ import { useRoom } from '@/lib/theme/room';
 import { useObserved } from '@/store/hooks';
 import { askForCurrency, askForSchedule } from './sheets';
 import { useStyles } from './styles';
-import type { LineFocus } from './useLineFocus';
 import type { Worksheet } from './useWorksheet';
 
-type Props = { line: Line; showCategory: boolean } & Pick<Worksheet, 'draft' | 'currencies' | 'addCurrency'> &
-  Pick<LineFocus, 'register' | 'next'>;
+type Props = { line: Line; showCategory: boolean } & Pick<
+  Worksheet,
+  'draft' | 'currencies' | 'addCurrency' | 'lineFocus'
+>;
 
 /** Digits with at most two decimals mean just what they show, so they need no echo. */
 const PLAIN_NUMBER = /^\s*\d{0,7}([.,]\d{0,2})?\s*$/;
@@ -28,8 +29,7 @@ export const LineRow = memo(function LineRow({
   draft,
   currencies,
   addCurrency,
-  register,
-  next,
+  lineFocus,
 }: Props) {
   const styles = useStyles();
   const { fontScale } = useRoom();
@@ -37,9 +37,20 @@ export const LineRow = memo(function LineRow({
   const { amount, currency, times } = entry?.typed ?? line.start;
   const reading = entry && readEntry(entry);
   const { name, key } = line;
+  const { register, next, scrollTo } = lineFocus;
   const { symbol, name: currencyName } = currencyOf(currency);
   const schedule = schedulePhrase(times);
-  const inputRef = useCallback((input: TextInput | null) => register(key, input), [register, key]);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    register(key, input.current);
+    return () => register(key, null);
+  }, [register, key]);
+
+  // A message under the line in hand must not be hidden by the footer.
+  const flagged = Boolean(reading?.problem);
+  useEffect(() => {
+    if (flagged && input.current?.isFocused()) scrollTo(key);
+  }, [flagged, scrollTo, key]);
 
   function setCurrency(code: string): void {
     addCurrency(code);
@@ -83,13 +94,14 @@ export const LineRow = memo(function LineRow({
           </View>
         </Tap>
         <AmountInput
-          ref={inputRef}
+          ref={input}
           label={`${name} amount`}
           prefix={sign}
           clearable={false}
+          selectTextOnFocus={line.item !== undefined}
           placeholder={line.start.amount}
           returnKeyType="next"
-          invalid={Boolean(reading?.problem)}
+          invalid={flagged}
           value={amount}
           onChangeText={(text) => draft.edit(line, { amount: text })}
           onFocus={() => draft.active.set(line)}

@@ -82,9 +82,7 @@ function Worksheet({ budget, categoryId }: { budget: Budget; categoryId?: string
           <LineRow
             line={row.line}
             showCategory={row.showCategory}
-            {...{ draft, currencies, addCurrency }}
-            register={lineFocus.register}
-            next={lineFocus.next}
+            {...{ draft, currencies, addCurrency, lineFocus }}
           />
         );
       case 'heading': {

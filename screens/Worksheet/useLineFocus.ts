@@ -5,6 +5,7 @@ import type { Row } from './rows';
 
 export type LineFocus = Readonly<{
   list: RefObject<FlatList<Row> | null>;
+  scrollTo: (key: string | undefined) => void;
   register: (key: string, input: TextInput | null) => void;
   /** Focuses a line now or, if the list has not drawn it yet, as soon as it does. */
   focus: (key: string) => void;
@@ -22,7 +23,7 @@ export function useLineFocus(rows: readonly Row[], draft: Draft): LineFocus {
     latestRows.current = rows;
   }, [rows]);
 
-  const { scrollTo, ...lineFocus } = useMemo(() => {
+  const lineFocus = useMemo(() => {
     const inputs = new Map<string, TextInput>();
     let awaited: string | undefined;
     const indexOf = (key: string | undefined): number =>
@@ -64,9 +65,9 @@ export function useLineFocus(rows: readonly Row[], draft: Draft): LineFocus {
   }, []);
 
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => scrollTo(draft.active.get()?.key));
+    const shown = Keyboard.addListener('keyboardDidShow', () => lineFocus.scrollTo(draft.active.get()?.key));
     return () => shown.remove();
-  }, [scrollTo, draft]);
+  }, [lineFocus, draft]);
 
   return lineFocus;
 }

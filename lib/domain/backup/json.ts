@@ -1,7 +1,9 @@
 import { Refusal } from '../budget';
+import { cleanName, shorten } from '../text';
 import { FILE_TOO_LARGE, MAX_BACKUP_BYTES } from './format';
 
 const MAX_DEPTH = 64;
+const DETAIL_LIMIT = 120;
 
 function textOf(bytes: Uint8Array): string {
   if (bytes.length > MAX_BACKUP_BYTES) throw new Refusal(FILE_TOO_LARGE);
@@ -38,8 +40,9 @@ export function withJson<Result>(bytes: Uint8Array, read: (json: unknown) => Res
   let json: unknown;
   try {
     json = JSON.parse(text);
-  } catch {
-    throw new Refusal(structureProblem(text) ?? 'The file is not valid JSON, so it is not a budget backup.');
+  } catch (error) {
+    const detail = shorten(cleanName((error as Error).message), DETAIL_LIMIT);
+    throw new Refusal(structureProblem(text) ?? `The file is not valid JSON (${detail}).`);
   }
   try {
     return read(json);

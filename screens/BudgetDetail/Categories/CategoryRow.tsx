@@ -9,10 +9,14 @@ import { iconOf } from '@/lib/domain/presets/library';
 import { inPeriod } from '@/lib/domain/schedule';
 import { counted } from '@/lib/domain/text';
 import { MEASURE_OF_KIND } from '@/lib/domain/totals';
+import { useRoom } from '@/lib/theme/room';
 import { sameRowProps, type Subtotal } from '../rows';
 import type { Commands } from '../useCommands';
 import { ROW_INSET, RowControl } from './RowControl';
 import { useStyles } from './styles';
+
+/** A name wraps down to this width before its figure moves to a line of its own. */
+const NAME_WIDTH = 150;
 
 type Props = {
   category: Category;
@@ -36,6 +40,7 @@ export const CategoryRow = memo(function CategoryRow({
   commands,
 }: Props) {
   const styles = useStyles();
+  const { fontScale } = useRoom();
   const { id, name, kind, color, items } = category;
   const lines = subtotals.map(({ currency, yearly, label }) => ({
     currency,
@@ -58,7 +63,7 @@ export const CategoryRow = memo(function CategoryRow({
           style={styles.main}
         >
           <View style={styles.spread}>
-            <View style={styles.name}>
+            <View style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
               <IconTile name={iconOf(category)} color={color} />
               <Text
                 size="lead"

@@ -4,7 +4,7 @@ import { Toggle } from '@/components/Toggle';
 import { CARD_INSET } from '@/lib/theme/room';
 
 /** What a figure must leave free in a row that ends in a control. */
-export const ROW_INSET = CARD_INSET + 36;
+export const ROW_INSET = CARD_INSET + 46;
 
 type Props = { name: string; on: boolean | undefined; onSwitch: (on: boolean) => void; onMenu: () => void };
 

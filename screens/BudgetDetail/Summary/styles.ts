@@ -31,6 +31,4 @@ export const useStyles = themedStyles((palette) => ({
   ruled: { borderTopWidth: 1, borderTopColor: palette.hairline },
   tableRow: { flexDirection: 'row', alignItems: 'center' },
   stackedRow: SPREAD,
-  cell: { flex: 1, alignItems: 'flex-end' },
-  columnTitle: { flex: 1, textAlign: 'right' },
 }));
