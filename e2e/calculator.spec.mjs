@@ -128,7 +128,7 @@ test('a deletion’s notice goes when an editor opens, so that its Undo cannot a
 }) => {
   await app.start(HOME);
   await app.menu('Food', 'Delete', 'Delete its items too');
-  await expect(page.getByTestId('notice')).toBeVisible();
+  await expect(page.getByTestId('notice')).toContainText('Deleted “Food”');
   await app.tap('Worksheet');
   await expect(page.getByTestId('notice')).toHaveCount(0, { timeout: 2000 });
 });
