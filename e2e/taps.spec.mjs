@@ -43,9 +43,11 @@ async function showMore(app, category) {
   await app.tap(await app.reach(app.page.getByRole('button', { name: new RegExp(`more in ${category}$`) })));
 }
 
-async function addCategory(app, name) {
+async function addCategory(app, name, firstLine) {
   await app.tap('Add a category');
   await app.tap(`${name}, Expense`);
+  await expect(app.field(`${firstLine} amount`)).toBeFocused();
+  await expect(app.field(`${firstLine} amount`)).toBeInViewport();
 }
 
 /** `presets` names the preset that stands for each line whose own name the library does not have. */
@@ -72,8 +74,8 @@ test('one income and ten common expenses', async ({ app }) => {
 
 test('the US household', async ({ app }) => {
   await begin(app, 'Family');
-  await addCategory(app, 'Pets');
-  await addCategory(app, 'Taxes and fees');
+  await addCategory(app, 'Pets', 'Pet food');
+  await addCategory(app, 'Taxes and fees', 'Income tax');
   await showMore(app, 'Utilities');
   await enterCase(app, 'us-biweekly', {
     Pay: 'Take-home pay',
