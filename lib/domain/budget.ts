@@ -81,6 +81,10 @@ export function findItem(budget: Budget, id: string | undefined): PlacedItem | u
   return undefined;
 }
 
+export function itemsInCurrency(categories: readonly Category[], currency: string): Item[] {
+  return categories.flatMap((category) => category.items.filter((item) => item.currency === currency));
+}
+
 export function countItems(budget: Budget): number {
   return budget.categories.reduce((count, category) => count + category.items.length, 0);
 }

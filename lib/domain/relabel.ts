@@ -1,17 +1,13 @@
-import { Refusal, type Budget, type Item, type Stamp } from './budget';
+import { itemsInCurrency, Refusal, type Budget, type Item, type Stamp } from './budget';
 import { minorPerUnit } from './money/arithmetic';
 import { formatNumber } from './money/format';
 import { onePayment } from './schedule';
 import { subtotalsOf } from './totals';
 
-export function itemsInCurrency(budget: Budget, currency: string): Item[] {
-  return budget.categories.flatMap((category) => category.items.filter((item) => item.currency === currency));
-}
-
 /** Names the first item whose number has more decimals than the new currency. */
 export function relabelProblem(budget: Budget, from: string, to: string): string | undefined {
   const [oldUnit, newUnit] = [minorPerUnit(from), minorPerUnit(to)];
-  const misfit = itemsInCurrency(budget, from).find(
+  const misfit = itemsInCurrency(budget.categories, from).find(
     (item) => (BigInt(onePayment(item)) * newUnit) % oldUnit !== 0n,
   );
   return (

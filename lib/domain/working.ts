@@ -1,10 +1,10 @@
-import type { Category, Item, Period } from './budget';
+import { itemsInCurrency, type Category, type Item, type Period } from './budget';
 import { abs, sum } from './money/arithmetic';
 import { formatMoney, formatNumber } from './money/format';
 import { inPeriod, onePayment, PER_PERIOD, TIMES_A_YEAR, timesAYear, yearlyAmount } from './schedule';
 import { subtotalsOf, type CurrencyTotals } from './totals';
 
-export type WorkingLine = Readonly<{ key: string; name: string; formula: string; minor: bigint }>;
+export type WorkingLine = Readonly<{ name: string; formula: string; minor: bigint }>;
 
 export type Working = Readonly<{
   /** Built on demand, since a total can have thousands of lines and a sheet shows a dozen. */
@@ -26,7 +26,7 @@ const AVERAGES: Record<Period, string | undefined> = {
 const divided = (period: Period): string => (period === 'yearly' ? '' : ` ÷ ${TIMES_A_YEAR[period]}`);
 
 /** "100.00 × 52 ÷ 12" */
-export function formulaOf(item: Item, period: Period): string {
+function formulaOf(item: Item, period: Period): string {
   const times = timesAYear(item);
   const payment = formatNumber(onePayment(item), item.currency);
   if (times === TIMES_A_YEAR[period]) return `${payment} ${PER_PERIOD[period]}`;
@@ -44,7 +44,7 @@ function notesFor(period: Period, currency: string, total: bigint, rounded: [str
 
 /** How the items of these categories make their total. */
 export function workingOfSum(categories: readonly Category[], currency: string, period: Period): Working {
-  const items = categories.flatMap((category) => category.items.filter((item) => item.currency === currency));
+  const items = itemsInCurrency(categories, currency);
   const subtotals = categories.map((category) => subtotalsOf(category).get(currency) ?? 0n);
   const rounded = (yearly: bigint): bigint => inPeriod(yearly, period);
   const total = rounded(sum(subtotals));
@@ -54,7 +54,6 @@ export function workingOfSum(categories: readonly Category[], currency: string, 
       const item = items[index];
       return (
         item && {
-          key: item.id,
           name: item.name,
           formula: formulaOf(item, period),
           minor: rounded(yearlyAmount(item)),
@@ -71,7 +70,6 @@ export function workingOfSum(categories: readonly Category[], currency: string, 
 
 export function workingOfNet({ currency, income, expenses, net }: CurrencyTotals, period: Period): Working {
   const line = (name: string, yearly: bigint): WorkingLine => ({
-    key: name,
     name,
     formula: `${formatNumber(abs(yearly), currency)} a year${divided(period)}`,
     minor: inPeriod(yearly, period),

@@ -32,6 +32,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 3,
   },
   filters: { gap: SPACE.gap, marginTop: SPACE.gap },
-  invitation: { marginTop: SPACE.gutter },
   nothing: { padding: SPACE.section },
 });

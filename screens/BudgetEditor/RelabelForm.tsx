@@ -7,8 +7,8 @@ import { notify } from '@/components/Notice/notices';
 import { Problem } from '@/components/Problem';
 import { closeSheet } from '@/components/Sheet/sheets';
 import { Label } from '@/components/Text';
-import type { Budget } from '@/lib/domain/budget';
-import { itemsInCurrency, relabel, relabelProblem } from '@/lib/domain/relabel';
+import { itemsInCurrency, type Budget } from '@/lib/domain/budget';
+import { relabel, relabelProblem } from '@/lib/domain/relabel';
 import { counted } from '@/lib/domain/text';
 import { currenciesOf } from '@/lib/domain/totals';
 import { describeFailure } from '@/lib/storage/errors';
@@ -18,13 +18,13 @@ type Props = { budget: Budget; suggested: string; onRelabelled: (from: string, t
 
 export function RelabelForm({ budget, suggested, onRelabelled }: Props): ReactElement {
   const store = useStore();
-  const used = currenciesOf(budget).filter((code) => itemsInCurrency(budget, code).length);
+  const used = currenciesOf(budget).filter((code) => itemsInCurrency(budget.categories, code).length);
   const [from, setFrom] = useState(used[0] ?? budget.primaryCurrency);
   const [to, setTo] = useState(suggested);
   const [failure, setFailure] = useState<string>();
   const misfit = relabelProblem(budget, from, to);
   const problem = misfit ?? failure;
-  const items = counted(itemsInCurrency(budget, from).length, `${from} item`);
+  const items = counted(itemsInCurrency(budget.categories, from).length, `${from} item`);
 
   async function confirm(): Promise<void> {
     try {
